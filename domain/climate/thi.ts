@@ -1,0 +1,36 @@
+import type { Species } from '../schemas/barn';
+
+export type ThiLevel = 'none' | 'mild' | 'moderate' | 'severe' | 'emergency' | 'extreme';
+
+interface ThiBand {
+  minThi: number;
+  level: ThiLevel;
+}
+
+const CATTLE_BANDS: ThiBand[] = [
+  { minThi: 90, level: 'emergency' },
+  { minThi: 80, level: 'severe' },
+  { minThi: 72, level: 'moderate' },
+  { minThi: 68, level: 'mild' },
+];
+
+const SHEEP_BANDS: ThiBand[] = [
+  { minThi: 25.6, level: 'extreme' },
+  { minThi: 23.3, level: 'severe' },
+  { minThi: 22.2, level: 'moderate' },
+];
+
+/** Temperature-humidity index: Marai 2007 (a °C scale) for sheep, NRC 1971 (a °F scale) otherwise. */
+export function calculateThi(species: Species, tempC: number, humidityPct: number): number {
+  if (species === 'sheep') return tempC - (0.31 - 0.0031 * humidityPct) * (tempC - 14.4);
+  return 1.8 * tempC + 32 - (0.55 - 0.0055 * humidityPct) * (1.8 * tempC - 26);
+}
+
+export function getThiLevel(species: Species, thi: number): ThiLevel {
+  const bands = species === 'sheep' ? SHEEP_BANDS : CATTLE_BANDS;
+  return bands.find((band) => thi >= band.minThi)?.level ?? 'none';
+}
+
+export function getDefaultThiThreshold(species: Species): number {
+  return species === 'sheep' ? 25.6 : 80;
+}

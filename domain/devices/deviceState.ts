@@ -1,0 +1,57 @@
+import type { Device, DeviceState } from '../schemas/device';
+import { formatTimestamp } from '../time';
+import type { DeviceSnapshot } from './deviceSnapshot';
+import { estimatePowerW, estimateRpm } from './estimates';
+import { deriveFault } from './faults';
+import { getFreshness } from './freshness';
+
+export function isOnline({ reported }: Pick<DeviceSnapshot, 'reported'>, nowMs: number): boolean {
+  return reported !== null && getFreshness(reported.updatedAtMs, nowMs) !== 'offline';
+}
+
+export function isOverridden({ overrideUntil }: Pick<Device, 'overrideUntil'>, nowMs: number): boolean {
+  return overrideUntil !== null && Date.parse(overrideUntil) > nowMs;
+}
+
+/** Returns a fan's effective speed: 0 when off, 100 for a running relay fan, null when unknown. */
+export function getReportedSpeedPct(device: Pick<DeviceSnapshot, 'type' | 'speedControl' | 'reported'>): number | null {
+  if (device.type !== 'fan' || device.reported === null || device.reported.on === null) return null;
+  if (!device.reported.on) return 0;
+  return device.speedControl ? device.reported.runSpeedPct : 100;
+}
+
+export function deriveDeviceState(device: DeviceSnapshot, nowMs: number): DeviceState | null {
+  const { reported } = device;
+  if (reported === null) return null;
+  const online = isOnline(device, nowMs);
+  const speedPct = getReportedSpeedPct(device);
+  const rpm = reported.rpm?.value ?? estimateRpm(device.maxRpm, speedPct);
+  const powerW = reported.powerW?.value ?? estimatePowerW(device.ratedPowerW, speedPct);
+  return {
+    deviceId: device.id,
+    online,
+    on: reported.on,
+    speedPct,
+    rpm,
+    rpmEstimated: rpm !== null && reported.rpm === null,
+    powerW,
+    powerEstimated: powerW !== null && reported.powerW === null,
+    tempC: reported.tempC?.value ?? null,
+    humidityPct: reported.humidityPct?.value ?? null,
+    // The faults of an offline device are those that it had at its last report.
+    fault: reported.fault ?? deriveFault(device, reported, online ? nowMs : reported.updatedAtMs),
+    updatedAt: formatTimestamp(reported.updatedAtMs),
+  };
+}
+
+/** Converts a snapshot to the API record. */
+export function deriveDevice(device: DeviceSnapshot, nowMs: number): Device {
+  const { reported, startedBy, programFailureCount, ...record } = device;
+  const overridden = isOverridden(device, nowMs);
+  return {
+    ...record,
+    state: deriveDeviceState(device, nowMs),
+    overrideUntil: overridden ? device.overrideUntil : null,
+    overrideByName: overridden ? device.overrideByName : null,
+  };
+}

@@ -1,0 +1,39 @@
+import { MINUTE_MS } from '../time';
+import type { DeviceSnapshot } from './deviceSnapshot';
+import type { ReportedState } from './reportedState';
+
+const INVALID_READING_DELAY_MS = 5 * MINUTE_MS;
+const STALL_DELAY_MS = MINUTE_MS;
+const VALVE_CLOSE_DELAY_MS = MINUTE_MS;
+const NOT_RESPONDING_FAILURE_COUNT = 3;
+
+/** Faults that the server derives. Any other `fault` value is a controller's own text. */
+export const DERIVED_FAULTS = ['invalidReading', 'stalled', 'valveCloseTimeout', 'notResponding'] as const;
+export type DerivedFault = (typeof DERIVED_FAULTS)[number];
+
+function hasInvalidReading(reported: ReportedState, nowMs: number): boolean {
+  return nowMs - (reported.tempC?.measuredAtMs ?? reported.onlineSinceMs) >= INVALID_READING_DELAY_MS;
+}
+
+function isStalled(reported: ReportedState, nowMs: number): boolean {
+  return reported.zeroRpmSinceMs !== null && nowMs - reported.zeroRpmSinceMs >= STALL_DELAY_MS;
+}
+
+/**
+ * Returns the time since which an open valve should be closed, or null for a closed valve or another device.
+ * A valve that opened without a command has no run time, so it is due when it opens.
+ */
+export function getValveDeadlineMs({ type, reported, valveCloseAt }: DeviceSnapshot): number | null {
+  if (type !== 'sprinkler' || reported?.on !== true) return null;
+  const openedAtMs = reported.switchedAtMs ?? reported.onlineSinceMs;
+  return Math.max(openedAtMs, valveCloseAt === null ? 0 : Date.parse(valveCloseAt));
+}
+
+/** Derives the fault of an online device from stored timestamps, so that it survives a restart. */
+export function deriveFault(device: DeviceSnapshot, reported: ReportedState, nowMs: number): DerivedFault | null {
+  if (device.type === 'sensor') return hasInvalidReading(reported, nowMs) ? 'invalidReading' : null;
+  if (device.type === 'fan' && isStalled(reported, nowMs)) return 'stalled';
+  const valveDeadlineMs = getValveDeadlineMs(device);
+  if (valveDeadlineMs !== null && nowMs - valveDeadlineMs >= VALVE_CLOSE_DELAY_MS) return 'valveCloseTimeout';
+  return device.programFailureCount >= NOT_RESPONDING_FAILURE_COUNT ? 'notResponding' : null;
+}
