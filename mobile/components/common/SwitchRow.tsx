@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from './AppText';
+import { Switch, type SwitchProps } from './Switch';
+
+export interface SwitchRowProps extends SwitchProps {
+  description?: string;
+}
+
+export function SwitchRow({ description, ...switchProps }: SwitchRowProps): ReactElement {
+  return (
+    <Switch accessibilityHint={description} {...switchProps}>
+      <View className="flex-1">
+        <AppText variant="strong" color={switchProps.disabled ? 'muted' : 'ink'}>
+          {switchProps.label}
+        </AppText>
+        {!!description && (
+          <AppText variant="small" color="muted">
+            {description}
+          </AppText>
+        )}
+      </View>
+    </Switch>
+  );
+}
