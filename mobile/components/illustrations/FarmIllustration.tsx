@@ -27,13 +27,13 @@ export function FarmIllustration({ size = 200 }: IllustrationProps): ReactElemen
           <Rect width={320} height={200} fill={palette.skyLight} />
           <Circle cx={236} cy={46} r={19} fill={palette.yellow} />
           <Cloud x={212} y={62} scale={0.8} />
-          <Cloud x={44} y={84} scale={0.55} />
+          <Cloud x={96} y={38} scale={0.55} />
           <Path d="M0 126Q60 100 140 122T320 108V200H0Z" fill={palette.grassLight} />
           <Path d="M0 152Q160 136 320 152V200H0Z" fill={palette.grass} />
           <Tree x={34} y={150} scale={0.9} />
           <Tree x={290} y={150} />
-          <Rect x={62} y={70} width={32} height={80} fill={palette.white} />
-          <Path d="M62 90H94M62 110H94M62 130H94" stroke={palette.mist} strokeWidth={3} />
+          <Rect x={62} y={70} width={32} height={80} fill={palette.skyDark} />
+          <Path d="M62 90H94M62 110H94M62 130H94" stroke={palette.sky} strokeWidth={3} />
           <Path d="M60 72A18 18 0 0 1 96 72Z" fill={palette.indigo} />
           <Rect x={170} y={104} width={96} height={46} fill={palette.red} />
           <Path d="M158 80H254L272 106H170Z" fill={palette.indigo} />

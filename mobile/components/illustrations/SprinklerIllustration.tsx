@@ -7,8 +7,8 @@ import { Drop } from './shapes/Drop';
 export function SprinklerIllustration({ size }: IllustrationProps): ReactElement {
   return (
     <RoundIllustration size={size} background={palette.skyDark}>
-      <Rect y={34} width={160} height={16} fill={palette.white} />
-      <Rect y={44} width={160} height={6} fill={palette.mist} />
+      <Rect y={34} width={160} height={16} fill={palette.indigo} />
+      <Rect y={44} width={160} height={6} fill={palette.indigoDark} />
       <Rect x={72} y={50} width={16} height={16} fill={palette.yellowDark} />
       <Rect x={62} y={29} width={36} height={26} rx={6} fill={palette.yellow} />
       <Path d="M68 63H92L101 76Q102 80 98 80H62Q58 80 59 76Z" fill={palette.yellow} />
