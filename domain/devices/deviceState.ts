@@ -46,7 +46,7 @@ export function deriveDeviceState(device: DeviceSnapshot, nowMs: number): Device
 
 /** Converts a snapshot to the API record. */
 export function deriveDevice(device: DeviceSnapshot, nowMs: number): Device {
-  const { reported, startedBy, programFailureCount, ...record } = device;
+  const { reported, timedOutCommand, startedBy, programFailureCount, ...record } = device;
   const overridden = isOverridden(device, nowMs);
   return {
     ...record,

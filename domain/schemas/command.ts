@@ -4,9 +4,13 @@ import { idSchema, timestampSchema } from './common';
 export const SPEED_STEP_PCT = 5;
 export const MAX_VALVE_RUN_MIN = 60;
 
+function describeInput(input: unknown): string {
+  return typeof input === 'number' ? String(input) : `type ${typeof input}`;
+}
+
 export const speedPctSchema = z
   .number({
-    error: (issue) => `speedPct must be a multiple of 5 in the range 0..100, received ${JSON.stringify(issue.input)}`,
+    error: (issue) => `speedPct must be a multiple of 5 in the range 0..100, received ${describeInput(issue.input)}`,
   })
   .int()
   .min(0)
@@ -15,7 +19,7 @@ export const speedPctSchema = z
 
 export const runMinSchema = z
   .number({
-    error: (issue) => `runMin must be an integer in the range 1..60, received ${JSON.stringify(issue.input)}`,
+    error: (issue) => `runMin must be an integer in the range 1..60, received ${describeInput(issue.input)}`,
   })
   .int()
   .min(1)
@@ -44,7 +48,7 @@ export const commandSchema = z.object({
   id: idSchema,
   deviceId: idSchema,
   action: commandActionSchema,
-  /** Percent for `on` and `setSpeed`, minutes for `sprinklerRun`, null for `off`. */
+  /** Percent for a fan, minutes for a sprinkler, null for `off`. */
   value: z.int().nullable(),
   /** The user's id, or the program's id when `source` is `program`. null for the stop of an overdue valve. */
   issuedBy: idSchema.nullable(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatTimestamp } from '../time';
 
 // PostgreSQL returns lowercase UUIDs, so ids from requests are normalized before they are compared.
 export const idSchema = z.uuid().toLowerCase();
@@ -37,7 +38,8 @@ export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(500).default(100),
   createdBefore: z.iso
     .datetime({ offset: true })
-    .refine((timestamp) => Date.parse(timestamp) >= 0, 'must not be earlier than 1970')
+    .regex(/^(19|2\d)/, 'the year must be in the range 1900..2999')
+    .transform((timestamp) => formatTimestamp(Date.parse(timestamp)))
     .optional(),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
