@@ -1,0 +1,43 @@
+import { userInfo } from 'node:os';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables';
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+/** The connection pool or a transaction. */
+export type Database = Kysely<Tables>;
+
+// Like psql, connect as the operating-system user when the URL names none. pg only reads $USER.
+pg.defaults.user ??= userInfo().username;
+
+/** Rows carry `timestamptz` as ISO 8601 strings and `bigint` (counts) as numbers, as the API records do. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { TIMESTAMPTZ, INT8 } = pg.types.builtins;
+  const parseDate: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(TIMESTAMPTZ, (text: string) => parseDate(text).toISOString());
+  types.setTypeParser(INT8, Number);
+  return types;
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types: createTypeParsers(),
+  });
+  // An `error` event without a listener ends the process. The pool repeats the errors of its idle clients.
+  pool.on('connect', (client) =>
+    client.on('error', (error) => logger.warn(`database connection lost: ${error.message}`)),
+  );
+  pool.on('error', () => {});
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,36 @@
+import type { DeviceSnapshot } from '@fanstead/domain/devices/deviceSnapshot';
+
+const RELAY_START_INTERVAL_MS = 500;
+
+interface RelayStart {
+  deviceId: string;
+  startAtMs: number;
+}
+
+/** The recent and the waiting relay starts of each barn. */
+interface RelayStartSchedule {
+  getNextStartMs(barnId: string, nowMs: number): number;
+  addStart(device: DeviceSnapshot, startAtMs: number): void;
+  cancelWaitingStart(device: DeviceSnapshot, nowMs: number): void;
+}
+
+export function createRelayStartSchedule(): RelayStartSchedule {
+  const startsByBarnId = new Map<string, RelayStart[]>();
+  return {
+    getNextStartMs(barnId, nowMs) {
+      const lastStart = startsByBarnId.get(barnId)?.at(-1);
+      return lastStart ? Math.max(nowMs, lastStart.startAtMs + RELAY_START_INTERVAL_MS) : nowMs;
+    },
+    addStart({ id, barnId }, startAtMs) {
+      const otherStarts = startsByBarnId.get(barnId)?.filter(({ deviceId }) => deviceId !== id) ?? [];
+      startsByBarnId.set(barnId, [...otherStarts, { deviceId: id, startAtMs }]);
+    },
+    cancelWaitingStart({ id, barnId }, nowMs) {
+      const starts = startsByBarnId.get(barnId) ?? [];
+      startsByBarnId.set(
+        barnId,
+        starts.filter(({ deviceId, startAtMs }) => deviceId !== id || startAtMs <= nowMs),
+      );
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { createLockStop } from '@fanstead/domain/commands/safetyStops';
+import type { MaintenanceLock } from '@fanstead/domain/devices/deviceSnapshot';
+import { deriveDevice } from '@fanstead/domain/devices/deviceState';
+import { requireRecord } from '@fanstead/domain/errors';
+import type { Command, CommandRequest } from '@fanstead/domain/schemas/command';
+import type { Device } from '@fanstead/domain/schemas/device';
+import { formatTimestamp } from '@fanstead/domain/time';
+import type { ServerContext } from '../../context';
+import type { Caller } from '../auth/caller';
+
+const NO_OVERRIDE = { overrideUntil: null, overrideByName: null };
+
+export async function sendUserCommand(
+  { dispatcher }: ServerContext,
+  companyId: string,
+  deviceId: string,
+  caller: Caller,
+  request: CommandRequest,
+): Promise<Command> {
+  const [command] = await dispatcher.issueCommands(companyId, [
+    {
+      deviceId,
+      request,
+      source: 'user',
+      issuer: { id: caller.id, name: caller.displayName },
+    },
+  ]);
+  return requireRecord(command, 'device', deviceId);
+}
+
+export async function endOverride(
+  { dispatcher, clock }: ServerContext,
+  companyId: string,
+  deviceId: string,
+): Promise<Device> {
+  return deriveDevice(await dispatcher.updateControl(companyId, deviceId, NO_OVERRIDE), clock.getTimeMs());
+}
+
+/** The lock replaces an override, so a program resumes in the first cycle after the unlock. */
+export async function lockDevice(
+  { dispatcher, clock }: ServerContext,
+  companyId: string,
+  deviceId: string,
+  caller: Caller,
+  note: string,
+): Promise<Device> {
+  const maintenanceLock: MaintenanceLock = {
+    note,
+    lockedBy: caller.id,
+    lockedByName: caller.displayName,
+    lockedAt: formatTimestamp(clock.getTimeMs()),
+    stopConfirmed: false,
+  };
+  const control = { ...NO_OVERRIDE, maintenanceLock };
+  const device = await dispatcher.updateControl(companyId, deviceId, control, createLockStop(maintenanceLock));
+  return deriveDevice(device, clock.getTimeMs());
+}
+
+export async function unlockDevice(
+  { dispatcher, clock }: ServerContext,
+  companyId: string,
+  deviceId: string,
+): Promise<Device> {
+  return deriveDevice(
+    await dispatcher.updateControl(companyId, deviceId, { maintenanceLock: null }),
+    clock.getTimeMs(),
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReportedState } from '@fanstead/domain/devices/reportedState';
+import type { Report } from '@fanstead/domain/schemas/nativeProtocol';
+import type { Reading } from '@fanstead/domain/schemas/reading';
+import type { JSONColumnType } from 'kysely';
+
+export interface TelemetryTables {
+  deviceStates: { deviceId: string; companyId: string; reported: JSONColumnType<ReportedState> };
+  /** A fan's rows have only `rpm` and `powerW`, a sensor's only `tempC` and `humidityPct`. */
+  readings: Reading & { companyId: string; barnId: string };
+  /** Hardware ids that match no device, or a device of another controller. */
+  discoveredDevices: {
+    companyId: string;
+    controllerId: string;
+    hardwareId: string;
+    lastValues: JSONColumnType<Report>;
+    lastSeenAt: string;
+  };
+}

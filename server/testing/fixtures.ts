@@ -1,0 +1,116 @@
+// Each function inserts rows directly, so a test depends only on the routes that it calls.
+import { randomUUID } from 'node:crypto';
+import type { Protocol } from '@fanstead/domain/schemas/controller';
+import type { Role } from '@fanstead/domain/schemas/common';
+import { formatTimestamp } from '@fanstead/domain/time';
+import type { Insertable, Selectable } from 'kysely';
+import type { Tables } from '../database/tables';
+import { signAccessToken } from '../features/auth/accessTokens';
+import { hashSecret } from '../secrets';
+import { createApiClient } from './apiClient';
+import type { ApiClient } from './apiClient';
+import type { TestServer } from './testServer';
+
+type Row<Name extends keyof Tables> = Selectable<Tables[Name]>;
+type Overrides<Name extends keyof Tables> = Partial<Insertable<Tables[Name]>>;
+
+export type TestBarn = Row<'barns'> & { floorId: string };
+export type TestDevice = Row<'devices'>;
+export type TestCredential = Row<'controllers'> & { password: string };
+
+export interface TestMember extends Row<'users'> {
+  companyId: string;
+  sessionId: string;
+  /** Sends `X-Company-Id` and a token that is valid at the clock's current time. */
+  api: ApiClient;
+  createAccessToken(): Promise<string>;
+}
+
+function getTimestamp(server: TestServer): string {
+  return formatTimestamp(server.clock.getTimeMs());
+}
+
+export function createCompany(server: TestServer, overrides: Overrides<'companies'> = {}): Promise<Row<'companies'>> {
+  const values = { name: 'Test Farm', timezone: 'UTC', createdAt: getTimestamp(server), ...overrides };
+  return server.database.insertInto('companies').values(values).returningAll().executeTakeFirstOrThrow();
+}
+
+/** Creates a signed-in user. Pass `passwordHash` for a test that signs in with a password. */
+export async function createMember(
+  server: TestServer,
+  companyId: string,
+  role: Role,
+  overrides: Overrides<'users'> = {},
+): Promise<TestMember> {
+  const { database } = server;
+  const createdAt = getTimestamp(server);
+  const email = `${role}-${randomUUID()}@example.com`;
+  const user = await database
+    .insertInto('users')
+    .values({ email, passwordHash: '', displayName: `Test ${role}`, language: 'en', createdAt, ...overrides })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const sessionId = randomUUID();
+  await database.insertInto('memberships').values({ companyId, userId: user.id, role }).execute();
+  await database.insertInto('sessions').values({ id: sessionId, userId: user.id, lastUsedAt: createdAt }).execute();
+
+  function createAccessToken(): Promise<string> {
+    return signAccessToken(server.context, sessionId);
+  }
+
+  const api = createApiClient(server, async () => ({
+    Authorization: `Bearer ${await createAccessToken()}`,
+    'X-Company-Id': companyId,
+  }));
+  return { ...user, companyId, sessionId, api, createAccessToken };
+}
+
+export async function createBarn(
+  server: TestServer,
+  companyId: string,
+  overrides: Overrides<'barns'> = {},
+): Promise<TestBarn> {
+  const { database } = server;
+  const floorId = randomUUID();
+  const barn = await database
+    .insertInto('barns')
+    .values({ companyId, name: `Barn ${floorId.slice(0, 8)}`, species: 'cattle', ...overrides })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await database.insertInto('floors').values({ id: floorId, companyId, barnId: barn.id, label: '1' }).execute();
+  return { ...barn, floorId };
+}
+
+/** Creates a variable-speed fan unless `overrides` say otherwise. */
+export async function createDevice(
+  server: TestServer,
+  barn: Pick<TestBarn, 'id' | 'companyId'>,
+  overrides: Overrides<'devices'> = {},
+): Promise<TestDevice> {
+  const { id: barnId, companyId } = barn;
+  const type = overrides.type ?? 'fan';
+  const hardwareId = `${type}-${randomUUID().slice(0, 8)}`;
+  const device = await server.database
+    .insertInto('devices')
+    .values({ companyId, barnId, type, name: hardwareId, hardwareId, createdAt: getTimestamp(server), ...overrides })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  server.context.deviceCache.invalidateCompany(companyId);
+  return device;
+}
+
+export async function createCredential(
+  server: TestServer,
+  companyId: string,
+  protocol: Protocol = 'native',
+): Promise<TestCredential> {
+  const username = `${protocol}-${randomUUID().slice(0, 8)}`;
+  const password = randomUUID();
+  const passwordHash = hashSecret(password);
+  const controller = await server.database
+    .insertInto('controllers')
+    .values({ companyId, name: username, protocol, username, passwordHash, createdAt: getTimestamp(server) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return { ...controller, password };
+}
