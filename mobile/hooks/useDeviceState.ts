@@ -1,0 +1,37 @@
+import { getDeviceStatus, type DeviceStatus } from '@fanstead/domain/devices/deviceStatus';
+import { getFreshness, type Freshness } from '@fanstead/domain/devices/freshness';
+import type { Device, DeviceState } from '@fanstead/domain/schemas/device';
+import { shallowEqual } from 'react-redux';
+import { selectServerTimeMs } from '@/store/clockSlice';
+import { selectDeviceState } from '@/store/deviceStatesSlice';
+import { useAppSelector } from '@/store/hooks';
+import type { RootState } from '@/store/store';
+
+function selectDeviceStatus(state: RootState, device: Device): DeviceStatus {
+  return getDeviceStatus(device.type, selectDeviceState(state, device), selectServerTimeMs(state));
+}
+
+/** Returns the live state. `device.state` is only as recent as the last fetch. */
+export function useDeviceState(device: Device): DeviceState | null {
+  return useAppSelector((state) => selectDeviceState(state, device));
+}
+
+export function useDeviceStates(devices: Device[]): (DeviceState | null)[] {
+  return useAppSelector((state) => devices.map((device) => selectDeviceState(state, device)), shallowEqual);
+}
+
+export function useDeviceStatus(device: Device): DeviceStatus {
+  return useAppSelector((state) => selectDeviceStatus(state, device));
+}
+
+export function useDeviceStatuses(devices: Device[]): DeviceStatus[] {
+  return useAppSelector((state) => devices.map((device) => selectDeviceStatus(state, device)), shallowEqual);
+}
+
+/** A device that has never reported is `offline`. */
+export function useDeviceFreshness(device: Device): Freshness {
+  return useAppSelector((state) => {
+    const deviceState = selectDeviceState(state, device);
+    return deviceState ? getFreshness(Date.parse(deviceState.updatedAt), selectServerTimeMs(state)) : 'offline';
+  });
+}

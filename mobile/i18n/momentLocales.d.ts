@@ -1,0 +1,2 @@
+// moment ships no types for its locale files.
+declare module 'moment/locale/*';
