@@ -24,18 +24,19 @@ export interface CommandTransition {
 /** A live report, with the reported state before and after it. */
 export interface StateChange {
   report: Report;
+  receivedAtMs: number;
   previous: ReportedState | null;
   current: ReportedState;
 }
 
-function isPossibleReply(command: Command, { report, current }: StateChange): boolean {
-  return current.updatedAtMs >= Date.parse(command.dispatchAt) && (report.commandId ?? command.id) === command.id;
+function isPossibleReply(command: Command, { report, receivedAtMs }: StateChange): boolean {
+  return receivedAtMs >= Date.parse(command.dispatchAt) && (report.commandId ?? command.id) === command.id;
 }
 
 function isConfirmation(device: DeviceSnapshot, command: Command, change: StateChange): boolean {
-  const { report, previous, current } = change;
+  const { report, receivedAtMs, previous, current } = change;
   const hasSwitchState = typeof report.on === 'boolean' || typeof report.speedPct === 'number';
-  if (!hasSwitchState || report.error || current.updatedAtMs < Date.parse(command.dispatchAt)) return false;
+  if (!hasSwitchState || report.error || receivedAtMs < Date.parse(command.dispatchAt)) return false;
   if (isStopCommand(command)) return current.on === false;
   if (current.on !== true) return false;
   if (device.type === 'sprinkler') {
@@ -82,7 +83,7 @@ export function findUnconfirmedCommand(device: DeviceSnapshot, nowMs: number): C
 
 /** Applies a live report to the device's unconfirmed command. Returns null if the report decides nothing. */
 export function resolveCommand(device: DeviceSnapshot, change: StateChange): CommandTransition | null {
-  const nowMs = change.current.updatedAtMs;
+  const nowMs = change.receivedAtMs;
   const command = findUnconfirmedCommand(device, nowMs);
   if (command === null) return null;
   const isPending = command.status === 'pending';

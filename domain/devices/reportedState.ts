@@ -44,6 +44,12 @@ function resolveSwitchState(previous: ReportedState | null, report: Report): boo
   return typeof report.speedPct === 'number' ? true : (previous?.on ?? null);
 }
 
+/** A gateway answers a command to a silent device with only an error, which is no sign of life from the device. */
+export function isErrorOnlyReport({ error, on, speedPct, rpm, powerW, tempC, humidityPct, fault }: Report): boolean {
+  const values = [on, speedPct, rpm, powerW, tempC, humidityPct, fault];
+  return typeof error === 'string' && values.every((value) => value === undefined || value === null);
+}
+
 /** Applies a sanitized live report, received at `nowMs`, as a partial update. */
 export function applyReport(previous: ReportedState | null, report: Report, nowMs: number): ReportedState {
   // Nothing is known about an offline period, so no condition continues through one.

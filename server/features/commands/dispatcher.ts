@@ -50,8 +50,8 @@ export interface Dispatcher {
   close(): Promise<void>;
 }
 
-function affectsCommands({ device, current }: DeviceStateChange): boolean {
-  return findUnconfirmedCommand(device, current.updatedAtMs) !== null || requiresLockStop(device);
+function affectsCommands({ device, receivedAtMs }: DeviceStateChange): boolean {
+  return findUnconfirmedCommand(device, receivedAtMs) !== null || requiresLockStop(device);
 }
 
 export function createDispatcher(context: Omit<ServerContext, 'dispatcher'>): Dispatcher {

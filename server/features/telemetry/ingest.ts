@@ -57,8 +57,8 @@ export function createIngest(context: ServerContext): Ingest {
 
   async function processReports(reports: ReceivedReport[]): Promise<void> {
     const { stateChanges } = await storeReports(reports);
-    for (const { device, current } of stateChanges) {
-      const state = deriveDeviceState({ ...device, reported: current }, current.updatedAtMs);
+    for (const { device, current, receivedAtMs } of stateChanges) {
+      const state = deriveDeviceState({ ...device, reported: current }, receivedAtMs);
       if (state) realtime.publishDeviceState(device.companyId, device.barnId, state);
     }
     context.dispatcher.handleStateChanges(stateChanges);

@@ -2,7 +2,7 @@ import type { StateChange } from '@fanstead/domain/commands/commandLifecycle';
 import type { DeviceSnapshot } from '@fanstead/domain/devices/deviceSnapshot';
 import { extractReadingValues } from '@fanstead/domain/devices/readingValues';
 import type { ReadingValues } from '@fanstead/domain/devices/readingValues';
-import { applyReport } from '@fanstead/domain/devices/reportedState';
+import { applyReport, isErrorOnlyReport } from '@fanstead/domain/devices/reportedState';
 import type { ControllerIdentity, DeviceReport } from '../../mqtt/drivers/driver';
 import type { DeviceCache } from './deviceCache';
 
@@ -35,8 +35,9 @@ export interface TelemetryBatch {
 
 function addLiveReport(batch: TelemetryBatch, device: DeviceSnapshot, received: ReceivedReport): void {
   const { report, receivedAtMs, readingTimeUs } = received;
-  const current = applyReport(device.reported, report, receivedAtMs);
-  batch.stateChanges.push({ device, report, previous: device.reported, current });
+  const current = isErrorOnlyReport(report) ? device.reported : applyReport(device.reported, report, receivedAtMs);
+  if (current === null) return;
+  batch.stateChanges.push({ device, report, receivedAtMs, previous: device.reported, current });
   device.reported = current;
   const values = extractReadingValues(device, report, current);
   if (values) batch.readings.push({ device, timeUs: readingTimeUs, values });
