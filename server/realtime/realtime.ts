@@ -7,6 +7,9 @@ import { formatCompanyRoom, formatMemberRoom, formatSessionRoom, formatStateRoom
 import { authenticateSocket, initializeSocket } from './socketLifecycle';
 
 const MAX_CLIENT_MESSAGE_BYTES = 4_096;
+// Both ends notice a dead link within 15 s.
+const PING_INTERVAL_MS = 8_000;
+const PING_TIMEOUT_MS = 7_000;
 
 /** Sends Socket.IO events. Call it after the commit of the change. */
 export interface Realtime {
@@ -27,7 +30,13 @@ export interface Realtime {
 }
 
 export function createRealtime(dependencies: ServerDependencies): Realtime {
-  const io = new Server({ serveClient: false, cors: { origin: '*' }, maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES });
+  const io = new Server({
+    serveClient: false,
+    cors: { origin: '*' },
+    maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
+    pingInterval: PING_INTERVAL_MS,
+    pingTimeout: PING_TIMEOUT_MS,
+  });
   io.use((socket, next) => void authenticateSocket(dependencies, socket).then(() => next(), next));
   io.on('connection', (socket) => initializeSocket(dependencies, socket));
 
