@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { Field, type FieldTexts } from './Field';
 import { IconButton } from './IconButton';
 
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const THUMB_SIZE = 28;
+
 export interface SliderControlProps extends FieldTexts {
   value: number;
   /** Called when the thumb is released or a step button is pressed, not during a drag. */
@@ -21,16 +24,23 @@ interface StepSliderProps extends SliderControlProps {
   formatValue: (value: number) => string;
 }
 
-/** A slider between two step buttons, which give an exact value to a gloved hand. */
+/** A slider between two step buttons, which make an exact value easy to set with gloves. */
 export function StepSlider(props: StepSliderProps): ReactElement {
   const { label, error, hint, value, onChange, disabled = false, minimum, maximum, step, formatValue } = props;
   const { t } = useTranslation();
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const color = disabled ? 'muted' : 'accentStrong';
+  // A device can report a value between two steps.
+  const previousValue = (Math.ceil(value / step) - 1) * step;
+  const nextValue = (Math.floor(value / step) + 1) * step;
 
-  function completeDrag(releasedValue: number): void {
+  function canSelect(candidate: number): boolean {
+    return !disabled && candidate >= minimum && candidate <= maximum && candidate !== value;
+  }
+
+  function selectValue(candidate: number): void {
     setDraggedValue(null);
-    if (releasedValue !== value) onChange(releasedValue);
+    if (canSelect(candidate)) onChange(candidate);
   }
 
   return (
@@ -47,30 +57,45 @@ export function StepSlider(props: StepSliderProps): ReactElement {
         <IconButton
           icon="remove"
           label={t('common.decrease', { label })}
-          disabled={disabled || value <= minimum}
-          onPress={() => onChange((Math.ceil(value / step) - 1) * step)}
+          disabled={!canSelect(previousValue)}
+          onPress={() => selectValue(previousValue)}
         />
-        <Slider
+        {/* A screen reader's adjustment has no release event on the native slider, so this view takes it. */}
+        <View
+          accessible
+          accessibilityRole="adjustable"
           accessibilityLabel={label}
-          accessibilityValue={{ text: formatValue(value) }}
-          disabled={disabled}
-          minimumValue={minimum}
-          maximumValue={maximum}
-          step={step}
-          value={value}
-          onValueChange={setDraggedValue}
-          onSlidingComplete={completeDrag}
-          tapToSeek
-          minimumTrackTintColor={colors[color]}
-          maximumTrackTintColor={colors.cancel}
-          thumbTintColor={colors[color]}
-          style={{ flex: 1, height: sizes.touch }}
-        />
+          aria-valuetext={formatValue(value)}
+          aria-disabled={disabled}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            selectValue(nativeEvent.actionName === 'increment' ? nextValue : previousValue)
+          }
+          className="flex-1"
+        >
+          <Slider
+            importantForAccessibility="no"
+            disabled={disabled}
+            minimumValue={minimum}
+            maximumValue={maximum}
+            step={step}
+            value={value}
+            onSlidingStart={setDraggedValue}
+            onValueChange={(thumbValue) => setDraggedValue((lastValue) => (lastValue === null ? null : thumbValue))}
+            onSlidingComplete={selectValue}
+            tapToSeek
+            thumbSize={THUMB_SIZE}
+            minimumTrackTintColor={colors[color]}
+            maximumTrackTintColor={colors.cancel}
+            thumbTintColor={colors[color]}
+            style={{ height: sizes.touch }}
+          />
+        </View>
         <IconButton
           icon="add"
           label={t('common.increase', { label })}
-          disabled={disabled || value >= maximum}
-          onPress={() => onChange((Math.floor(value / step) + 1) * step)}
+          disabled={!canSelect(nextValue)}
+          onPress={() => selectValue(nextValue)}
         />
       </View>
     </Field>

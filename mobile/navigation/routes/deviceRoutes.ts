@@ -1,5 +1,6 @@
+import { DeviceDetailScreen } from '@/components/devices/DeviceDetailScreen';
 import type { ScreenMap } from '../types';
 
-export type DeviceParamList = Record<never, never>;
+export type DeviceParamList = { DeviceDetail: { deviceId: string } };
 
-export const deviceScreens: ScreenMap<DeviceParamList> = {};
+export const deviceScreens: ScreenMap<DeviceParamList> = { DeviceDetail: DeviceDetailScreen };

@@ -1,0 +1,51 @@
+import type { DeviceStatus } from '@fanstead/domain/devices/deviceStatus';
+import type { Barn } from '@fanstead/domain/schemas/barn';
+import { deviceTypeSchema, type DeviceType } from '@fanstead/domain/schemas/device';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipRow } from '@/components/common/ChipRow';
+import { FilterChip } from '@/components/common/FilterChip';
+
+const STATUSES: DeviceStatus[] = ['running', 'stopped', 'fault', 'offline'];
+
+/** An absent field matches every device. */
+export interface DeviceFilter {
+  type?: DeviceType;
+  status?: DeviceStatus;
+  barnId?: string;
+}
+
+interface DeviceFiltersProps {
+  barns: Barn[];
+  filter: DeviceFilter;
+  onChange: (changedFields: DeviceFilter) => void;
+}
+
+export function DeviceFilters({ barns, filter, onChange }: DeviceFiltersProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ChipRow>
+      <FilterChip
+        label={t('devices.filters.type')}
+        allLabel={t('devices.filters.allTypes')}
+        options={deviceTypeSchema.options.map((type) => ({ value: type, label: t(`deviceTypes.${type}`) }))}
+        value={filter.type ?? null}
+        onChange={(type) => onChange({ type: type ?? undefined })}
+      />
+      <FilterChip
+        label={t('devices.filters.status')}
+        allLabel={t('devices.filters.allStatuses')}
+        options={STATUSES.map((status) => ({ value: status, label: t(`deviceStatuses.${status}`) }))}
+        value={filter.status ?? null}
+        onChange={(status) => onChange({ status: status ?? undefined })}
+      />
+      <FilterChip
+        label={t('devices.filters.barn')}
+        allLabel={t('devices.filters.allBarns')}
+        options={barns.map((barn) => ({ value: barn.id, label: barn.name }))}
+        value={filter.barnId ?? null}
+        onChange={(barnId) => onChange({ barnId: barnId ?? undefined })}
+      />
+    </ChipRow>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Device } from '@fanstead/domain/schemas/device';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MainFigure } from '@/components/common/MainFigure';
+import { Notice } from '@/components/common/Notice';
+import { useIsOnline } from '@/hooks/useConnection';
+import { useDeviceFreshness, useDeviceState } from '@/hooks/useDeviceState';
+import { useFormatter } from '@/hooks/useFormatter';
+import { DevicePicture } from '../DevicePicture';
+import { DeviceStatusBadges } from '../DeviceStatusBadges';
+import { formatMainValue } from '../deviceTexts';
+import { translateFault } from '../translateFault';
+
+const PICTURE_SIZE = 96;
+
+function ProblemNotice({ device }: { device: Device }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  const state = useDeviceState(device);
+  const isDeviceOffline = useDeviceFreshness(device) === 'offline';
+  // Without a connection to the server, an old state says nothing about the device.
+  const isPhoneOnline = useIsOnline();
+
+  if (state === null) return <Notice tone="warning" icon="cloud-offline" message={t('devices.neverReported')} />;
+  if (isDeviceOffline && isPhoneOnline) {
+    const message = t('devices.offlineSince', { time: formatDateTime(state.updatedAt) });
+    return <Notice tone="warning" icon="cloud-offline" message={message} />;
+  }
+  if (state.fault === null) return null;
+  return <Notice tone="danger" icon="warning" message={translateFault(t, state.fault)} />;
+}
+
+export function DeviceSummary({ device }: { device: Device }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const state = useDeviceState(device);
+  const isStale = useDeviceFreshness(device) !== 'fresh';
+  return (
+    <>
+      <View className="items-center gap-1">
+        <DevicePicture device={device} size={PICTURE_SIZE} />
+        <MainFigure value={formatMainValue(device, state, t, formatter)} muted={isStale} />
+        <View className="flex-row flex-wrap justify-center gap-1.5">
+          <DeviceStatusBadges device={device} />
+        </View>
+      </View>
+      <ProblemNotice device={device} />
+    </>
+  );
+}
