@@ -5,6 +5,7 @@ import type { Database } from './database/connection';
 import type { DatabaseLock } from './database/databaseLock';
 import type { Dispatcher } from './features/commands/dispatcher';
 import type { DeviceCache } from './features/telemetry/deviceCache';
+import type { MailOutbox } from './mail/outbox';
 import type { ControllerConnections } from './mqtt/controllerConnections';
 import type { Realtime } from './realtime/realtime';
 import type { Clock } from './time/clock';
@@ -28,6 +29,7 @@ export interface ServerContext extends ServerDependencies {
   databaseLock: DatabaseLock;
   gracePeriod: GracePeriod;
   realtime: Realtime;
+  mailOutbox: MailOutbox;
   deviceCache: DeviceCache;
   controllerConnections: ControllerConnections;
   dispatcher: Dispatcher;

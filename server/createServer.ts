@@ -10,6 +10,7 @@ import { registerFeatureRoutes } from './features/routes';
 import { createDeviceCache } from './features/telemetry/deviceCache';
 import { createIngest } from './features/telemetry/ingest';
 import { createHttpServer } from './http/httpServer';
+import { createMailOutbox } from './mail/outbox';
 import { createBroker } from './mqtt/broker';
 import { createControllerConnections } from './mqtt/controllerConnections';
 import { createMqttListener } from './mqtt/mqttListener';
@@ -32,9 +33,18 @@ async function createContext(dependencies: ServerDependencies): Promise<ServerCo
   const gracePeriod = createGracePeriod(clock);
   const databaseLock = await acquireDatabaseLock(config.DATABASE_URL, logger, gracePeriod.restart);
   const realtime = createRealtime(dependencies);
+  const mailOutbox = createMailOutbox(dependencies);
   const deviceCache = createDeviceCache(database);
   const controllerConnections = createControllerConnections({ clock, logger, realtime });
-  const services = { ...dependencies, gracePeriod, databaseLock, realtime, deviceCache, controllerConnections };
+  const services = {
+    ...dependencies,
+    gracePeriod,
+    databaseLock,
+    realtime,
+    mailOutbox,
+    deviceCache,
+    controllerConnections,
+  };
   return { ...services, dispatcher: createDispatcher(services) };
 }
 
@@ -49,7 +59,7 @@ async function startMqtt(context: ServerContext, shutdownSteps: ShutdownStep[]):
 
 async function startJobsAndHttp(context: ServerContext, shutdownSteps: ShutdownStep[]): Promise<number> {
   const jobs = createFeatureJobs(context).map((job) => startPeriodicJob(context, job));
-  shutdownSteps.push(() => Promise.all(jobs.map((job) => job.stop())));
+  shutdownSteps.push(() => Promise.all(jobs.map((job) => job.stop())), context.mailOutbox.close);
   const app = await createHttpServer(context);
   registerHealthRoutes(app, context, jobs);
   await registerFeatureRoutes(app, context);

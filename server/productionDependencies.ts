@@ -1,8 +1,8 @@
-import { createTransport } from 'nodemailer';
 import { pino } from 'pino';
 import type { Config } from './config';
 import type { ServerDependencies } from './context';
 import { createDatabase } from './database/connection';
+import { createSmtpTransport } from './mail/smtpTransport';
 import { systemClock } from './time/clock';
 
 export function createProductionDependencies(config: Config): ServerDependencies {
@@ -10,7 +10,7 @@ export function createProductionDependencies(config: Config): ServerDependencies
   return {
     config,
     database: createDatabase(config.DATABASE_URL, logger),
-    mailTransport: createTransport(config.SMTP_URL),
+    mailTransport: createSmtpTransport(config.SMTP_URL),
     clock: systemClock,
     logger,
   };

@@ -5,6 +5,9 @@ import { formatTimestamp } from '../time';
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
+/** An id in a query string. An empty value counts as absent. */
+export const optionalIdQuerySchema = z.union([idSchema, z.literal('').transform(() => undefined)]).optional();
+
 /** ISO 8601 in UTC, as every record carries it. */
 export const timestampSchema = z.iso.datetime();
 
@@ -33,6 +36,11 @@ export function createTextSchema(maxLength: number): z.ZodString {
 }
 
 export const nameSchema = createTextSchema(40);
+
+/** The refinement of a `PATCH` body, whose fields are all optional. */
+export function hasAnyField(changes: object): boolean {
+  return Object.keys(changes).length > 0;
+}
 
 export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(500).default(100),

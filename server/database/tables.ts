@@ -7,8 +7,10 @@ import type { GroupTables } from '../features/groups/tables';
 import type { ProgramTables } from '../features/programs/tables';
 import type { RollupTables } from '../features/rollups/tables';
 import type { TelemetryTables } from '../features/telemetry/tables';
+import type { MailTables } from '../mail/tables';
 
 export type Tables = AccountTables &
+  MailTables &
   BarnTables &
   DeviceTables &
   TelemetryTables &

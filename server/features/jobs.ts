@@ -1,7 +1,9 @@
 import type { ServerContext } from '../context';
+import { createMailRetryJob } from '../mail/mailRetryJob';
 import type { PeriodicJob } from '../time/periodicJob';
 import { createCommandExpiryJob } from './commands/commandExpiryJob';
 import { createValveDeadlineJob } from './commands/valveDeadlineJob';
+import { createRollupJob } from './rollups/rollupJob';
 import { createRetentionJob } from './telemetry/retentionJob';
 
 export function createFeatureJobs(context: ServerContext): PeriodicJob[] {
@@ -10,5 +12,7 @@ export function createFeatureJobs(context: ServerContext): PeriodicJob[] {
     createCommandExpiryJob(context),
     createValveDeadlineJob(context),
     createRetentionJob(context),
+    createRollupJob(context),
+    createMailRetryJob(context),
   ];
 }

@@ -13,6 +13,7 @@ export const ACCOUNTS_SQL = `
     display_name text NOT NULL,
     language text NOT NULL,
     temp_unit text NOT NULL DEFAULT 'C',
+    last_ip_address text,
     created_at timestamptz NOT NULL
   );
 
@@ -31,4 +32,40 @@ export const ACCOUNTS_SQL = `
     last_used_at timestamptz NOT NULL
   );
   CREATE INDEX ON sessions (user_id);
+
+  CREATE TABLE refresh_tokens (
+    token_hash text PRIMARY KEY,
+    session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+    predecessor_hash text
+  );
+  CREATE INDEX ON refresh_tokens (session_id);
+
+  CREATE TABLE password_resets (
+    code_hash text PRIMARY KEY,
+    user_id uuid NOT NULL REFERENCES users,
+    expires_at timestamptz NOT NULL
+  );
+  CREATE INDEX ON password_resets (user_id);
+
+  CREATE TABLE invitations (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    company_id uuid NOT NULL REFERENCES companies,
+    email text NOT NULL,
+    role text NOT NULL CHECK (role IN ('admin', 'operator', 'viewer')),
+    language text NOT NULL,
+    code_hash text NOT NULL UNIQUE,
+    expires_at timestamptz NOT NULL,
+    UNIQUE (company_id, email)
+  );
+
+  CREATE TABLE outbox_mails (
+    id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+    cancellation_key text,
+    recipient text NOT NULL,
+    encrypted_message bytea NOT NULL,
+    attempt_count integer NOT NULL DEFAULT 0,
+    next_attempt_at timestamptz NOT NULL,
+    expires_at timestamptz NOT NULL
+  );
+  CREATE INDEX ON outbox_mails (next_attempt_at);
 `;
