@@ -18,9 +18,17 @@ export const controllerSchema = controllerStatusSchema.extend({
   name: z.string(),
   protocol: protocolSchema,
   username: z.string(),
+  /** The MQTT address to enter in the controller. */
+  broker: z.object({ host: z.string(), port: z.int(), tls: z.boolean() }),
   createdAt: timestampSchema,
 });
 export type Controller = z.infer<typeof controllerSchema>;
 
+/** The only response that carries the password. The server stores its hash. */
+export const controllerCredentialSchema = controllerSchema.extend({ password: z.string() });
+export type ControllerCredential = z.infer<typeof controllerCredentialSchema>;
+
 export const controllerRequestSchema = z.object({ name: nameSchema, protocol: protocolSchema });
 export type ControllerRequest = z.infer<typeof controllerRequestSchema>;
+
+export const controllerUpdateSchema = controllerRequestSchema.pick({ name: true });

@@ -20,6 +20,16 @@ export const BARNS_AND_DEVICES_SQL = `
     FOREIGN KEY (company_id, barn_id) REFERENCES barns (company_id, id) ON DELETE CASCADE
   );
 
+  CREATE TABLE floor_plans (
+    floor_id uuid PRIMARY KEY,
+    company_id uuid NOT NULL,
+    version uuid NOT NULL,
+    width_px integer NOT NULL,
+    height_px integer NOT NULL,
+    jpeg bytea NOT NULL,
+    FOREIGN KEY (company_id, floor_id) REFERENCES floors (company_id, id) ON DELETE CASCADE
+  );
+
   CREATE TABLE controllers (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     company_id uuid NOT NULL REFERENCES companies,

@@ -17,4 +17,13 @@ export interface BarnTables {
     sequenceNumber: GeneratedAlways<number>;
     label: string;
   };
+  floorPlans: {
+    floorId: string;
+    companyId: string;
+    /** Random for each upload. It is part of the plan's URL, so a client may cache the image by URL. */
+    version: string;
+    widthPx: number;
+    heightPx: number;
+    jpeg: Buffer;
+  };
 }
