@@ -1,14 +1,13 @@
+import { z } from 'zod';
 import { normalizeDigits } from './parseDecimal';
 
-const SERVER_URL_PATTERN =
-  /^(?:(https?):\/\/)?([a-z\d_-]+(?:\.[a-z\d_-]+)*|\[[a-f\d:]+\])(?::(\d{1,5}))?(\/[^\s?#]*)?$/i;
+const SERVER_URL_PATTERN = /^(?:(https?):\/\/)?([\w-]+(?:\.[\w-]+)*|\[[a-f\d:]+\])(:\d+)?(\/[^\s?#]*)?$/i;
 const PRIVATE_IPV4_PATTERN = /^(10\.\d+|127\.\d+|192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$/;
-const LOCAL_NAME_PATTERN = /^[\w-]+$|\.(local|lan|home\.arpa)$/;
-const MAX_PORT = 65_535;
+const LOCAL_NAME_PATTERN = /^[\w-]+$|\.local$/;
 
+/** A URL parser would read a mistyped address such as "192.168.1" as another one. */
 function isMalformedIpv4(host: string): boolean {
-  const octets = host.split('.');
-  return /^[\d.]+$/.test(host) && (octets.length !== 4 || octets.some((octet) => Number(octet) > 255));
+  return /(^|\.)\d+$/.test(host) && !z.ipv4().safeParse(host).success;
 }
 
 /**
@@ -18,10 +17,10 @@ function isMalformedIpv4(host: string): boolean {
 export function parseServerUrl(text: string): string | null {
   const match = SERVER_URL_PATTERN.exec(normalizeDigits(text).trim());
   if (match === null) return null;
-  const [, typedScheme, typedHost = '', port, path = ''] = match;
+  const [, typedScheme, typedHost = '', portSuffix = '', path = ''] = match;
   const host = typedHost.toLowerCase();
-  if (isMalformedIpv4(host) || Number(port) === 0 || Number(port) > MAX_PORT) return null;
   const isLocalHost = PRIVATE_IPV4_PATTERN.test(host) || LOCAL_NAME_PATTERN.test(host);
   const scheme = typedScheme?.toLowerCase() ?? (isLocalHost ? 'http' : 'https');
-  return `${scheme}://${host}${port === undefined ? '' : `:${port}`}${path.replace(/\/+$/, '')}`;
+  const serverUrl = `${scheme}://${host}${portSuffix}${path.replace(/\/+$/, '')}`;
+  return URL.canParse(serverUrl) && !isMalformedIpv4(host) ? serverUrl : null;
 }

@@ -1,0 +1,27 @@
+import { format } from 'node:util';
+import '../../testing/configurePropertyTests';
+
+jest.mock('@/global.css', () => ({}));
+jest.mock('@dev-plugins/react-query', () => ({ useReactQueryDevTools: () => undefined }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// A warning from React, React Navigation or Redux fails the test that caused it.
+const warnings: string[] = [];
+
+// @react-navigation/stack and react-native-modal still use this API.
+const LIBRARY_WARNING_PATTERN = /^InteractionManager has been deprecated/;
+
+function recordWarning(...values: unknown[]) {
+  const warning = format(...values);
+  if (!LIBRARY_WARNING_PATTERN.test(warning)) warnings.push(warning);
+}
+
+Object.assign(console, { warn: recordWarning, error: recordWarning });
+
+afterEach(() => {
+  expect(warnings.splice(0)).toEqual([]);
+});

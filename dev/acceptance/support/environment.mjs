@@ -1,0 +1,15 @@
+import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
+import { tsImport } from 'tsx/esm/api';
+
+let backendImport;
+
+/**
+ * Gives tests the real server. Its modules are loaded once per worker process and outside Jest's
+ * sandbox, in which React Native's mocks replace globals such as `fetch`.
+ */
+export default class AppEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.importBackend = () => (backendImport ??= tsImport('./backend.mts', import.meta.url));
+  }
+}

@@ -1,0 +1,49 @@
+const path = require('node:path');
+
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@dev-plugins',
+  'gifted-charts-core',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+function createProject(platform, testMatch) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
+  return {
+    ...preset,
+    rootDir: path.join(__dirname, '..'),
+    roots: ['<rootDir>/mobile', '<rootDir>/dev/acceptance'],
+    testMatch,
+    testEnvironment: '<rootDir>/dev/acceptance/support/environment.mjs',
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/dev/acceptance/support/configureJest.ts'],
+    transform: {
+      ...preset.transform,
+      [SOURCE_FILE_PATTERN]: [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/mobile/$1',
+      // Jest has no XMLHttpRequest, which the React Native build of axios uses.
+      '^axios$': require.resolve('axios'),
+    },
+  };
+}
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    createProject('ios', ['**/*.test.{ts,tsx}']),
+    // The files that hold the numbered acceptance checks run on both platforms.
+    createProject('android', ['**/*.checks.test.tsx']),
+  ],
+};
