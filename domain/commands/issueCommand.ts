@@ -8,6 +8,8 @@ import { formatTimestamp, MINUTE_MS } from '../time';
 import type { CommandTransition } from './commandLifecycle';
 import { isStopCommand } from './commandMessage';
 
+export const RELAY_START_INTERVAL_MS = 500;
+
 const ACTIONS_BY_DEVICE_TYPE: Record<DeviceType, CommandAction[]> = {
   fan: ['on', 'off', 'setSpeed'],
   sprinkler: ['on', 'off', 'sprinklerRun'],

@@ -3,6 +3,7 @@ import { createMailRetryJob } from '../mail/mailRetryJob';
 import type { PeriodicJob } from '../time/periodicJob';
 import { createCommandExpiryJob } from './commands/commandExpiryJob';
 import { createValveDeadlineJob } from './commands/valveDeadlineJob';
+import { createControlLoopJob } from './programs/controlLoopJob';
 import { createRollupJob } from './rollups/rollupJob';
 import { createRetentionJob } from './telemetry/retentionJob';
 
@@ -11,6 +12,7 @@ export function createFeatureJobs(context: ServerContext): PeriodicJob[] {
     // Jobs that are due at the same time start in this order.
     createCommandExpiryJob(context),
     createValveDeadlineJob(context),
+    createControlLoopJob(context),
     createRetentionJob(context),
     createRollupJob(context),
     createMailRetryJob(context),

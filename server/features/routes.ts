@@ -7,6 +7,7 @@ import { registerControllerRoutes } from './controllers/routes';
 import { registerDeviceRoutes } from './devices/routes';
 import { registerFloorRoutes } from './floors/routes';
 import { registerGroupRoutes } from './groups/routes';
+import { registerProgramRoutes } from './programs/routes';
 import { registerReadingRoutes } from './rollups/routes';
 
 export async function registerFeatureRoutes(app: HttpServer, context: ServerContext): Promise<void> {
@@ -17,5 +18,6 @@ export async function registerFeatureRoutes(app: HttpServer, context: ServerCont
   registerDeviceRoutes(app, context);
   registerGroupRoutes(app, context);
   registerCommandRoutes(app, context);
+  registerProgramRoutes(app, context);
   registerReadingRoutes(app, context);
 }

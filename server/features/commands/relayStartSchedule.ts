@@ -1,6 +1,5 @@
+import { RELAY_START_INTERVAL_MS } from '@fanstead/domain/commands/issueCommand';
 import type { DeviceSnapshot } from '@fanstead/domain/devices/deviceSnapshot';
-
-const RELAY_START_INTERVAL_MS = 500;
 
 interface RelayStart {
   deviceId: string;

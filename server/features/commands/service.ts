@@ -7,6 +7,7 @@ import type { Device } from '@fanstead/domain/schemas/device';
 import { formatTimestamp } from '@fanstead/domain/time';
 import type { ServerContext } from '../../context';
 import type { Caller } from '../auth/caller';
+import { runControlCycle } from '../programs/controlCycle';
 
 const NO_OVERRIDE = { overrideUntil: null, overrideByName: null };
 
@@ -28,12 +29,11 @@ export async function sendUserCommand(
   return requireRecord(command, 'device', deviceId);
 }
 
-export async function endOverride(
-  { dispatcher, clock }: ServerContext,
-  companyId: string,
-  deviceId: string,
-): Promise<Device> {
-  return deriveDevice(await dispatcher.updateControl(companyId, deviceId, NO_OVERRIDE), clock.getTimeMs());
+/** The device's active program takes over at once. */
+export async function endOverride(context: ServerContext, companyId: string, deviceId: string): Promise<Device> {
+  const device = await context.dispatcher.updateControl(companyId, deviceId, NO_OVERRIDE);
+  if (device.activeProgram) await runControlCycle(context, { companyId, id: device.activeProgram.id });
+  return deriveDevice(device, context.clock.getTimeMs());
 }
 
 /** The lock replaces an override, so a program resumes in the first cycle after the unlock. */

@@ -1,6 +1,14 @@
-import type { Generated } from 'kysely';
+import type { ProgramMemory } from '@fanstead/domain/programs/fanSpeed';
+import type { Program, ProgramDefinition } from '@fanstead/domain/schemas/program';
+
+type ProgramSettings = Omit<ProgramDefinition, 'name' | 'targetGroupId'>;
+
+export interface ProgramRow extends Omit<Program, keyof ProgramSettings> {
+  settings: ProgramSettings;
+  memory: ProgramMemory | null;
+}
 
 export interface ProgramTables {
-  programs: { id: Generated<string>; companyId: string; name: string };
+  programs: ProgramRow;
   activeProgramDevices: { deviceId: string; companyId: string; programId: string };
 }
