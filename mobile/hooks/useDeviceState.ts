@@ -7,8 +7,19 @@ import { selectDeviceState } from '@/store/deviceStatesSlice';
 import { useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/store';
 
+/** While the phone is disconnected, missing reports say nothing about a device, so it keeps its last status. */
+function selectStatusTimeMs(state: RootState): number {
+  return state.connection.lastSyncMs ?? selectServerTimeMs(state);
+}
+
+function selectDeviceFreshness(state: RootState, device: Device): Freshness {
+  const deviceState = selectDeviceState(state, device);
+  if (deviceState === null || selectDeviceStatus(state, device) === 'offline') return 'offline';
+  return getFreshness(Date.parse(deviceState.updatedAt), selectServerTimeMs(state)) === 'fresh' ? 'fresh' : 'stale';
+}
+
 function selectDeviceStatus(state: RootState, device: Device): DeviceStatus {
-  return getDeviceStatus(device.type, selectDeviceState(state, device), selectServerTimeMs(state));
+  return getDeviceStatus(device.type, selectDeviceState(state, device), selectStatusTimeMs(state));
 }
 
 /** Returns the live state. `device.state` is only as recent as the last fetch. */
@@ -30,8 +41,5 @@ export function useDeviceStatuses(devices: Device[]): DeviceStatus[] {
 
 /** A device that has never reported is `offline`. */
 export function useDeviceFreshness(device: Device): Freshness {
-  return useAppSelector((state) => {
-    const deviceState = selectDeviceState(state, device);
-    return deviceState ? getFreshness(Date.parse(deviceState.updatedAt), selectServerTimeMs(state)) : 'offline';
-  });
+  return useAppSelector((state) => selectDeviceFreshness(state, device));
 }

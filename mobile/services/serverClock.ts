@@ -7,6 +7,7 @@ import type { KeyValueStorage, Unsubscribe } from './platform/platformServices';
 const STORAGE_KEY = 'clockOffsetMs';
 
 export interface ServerClock {
+  convertToServerTime: (phoneTimeMs: number) => number;
   restoreOffset: () => Promise<void>;
   /** Adjusts the offset to a response that the server sent at `serverTimeMs`. */
   updateOffset: (serverTimeMs: number, roundTripMs: number) => void;
@@ -16,6 +17,7 @@ export interface ServerClock {
 /** Keeps the server's time in the store, so that a wrong phone clock cannot make old data appear fresh. */
 export function createServerClock(store: AppStore, storage: KeyValueStorage): ServerClock {
   return {
+    convertToServerTime: (phoneTimeMs) => phoneTimeMs + store.getState().clock.offsetMs,
     async restoreOffset() {
       store.dispatch(clockUpdated({ offsetMs: (await readJson<number>(storage, STORAGE_KEY)) ?? 0 }));
     },

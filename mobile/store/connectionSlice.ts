@@ -21,8 +21,8 @@ export const connectionSlice = createSlice({
       state.status = 'online';
       state.lastSyncMs = null;
     },
-    connectionLost(state, action: PayloadAction<{ nowMs: number }>) {
-      if (state.status === 'online') state.lastSyncMs = action.payload.nowMs;
+    connectionLost(state, action: PayloadAction<{ lastContactMs: number }>) {
+      if (state.status === 'online') state.lastSyncMs = action.payload.lastContactMs;
       state.status = 'offline';
     },
     lastSyncRestored(state, action: PayloadAction<number>) {

@@ -2,6 +2,7 @@ import { getFreshness } from '@fanstead/domain/devices/freshness';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RefreshFailureBanner } from '@/components/app/RefreshFailureBanner';
 import { useConnectionStatus, useLastSyncMs } from '@/hooks/useConnection';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServerTimeMs } from '@/hooks/useServerTimeMs';
@@ -35,5 +36,5 @@ function DisconnectedBanner({ isConnecting }: { isConnecting: boolean }): ReactE
 
 export function ConnectionBanner(): ReactElement | null {
   const status = useConnectionStatus();
-  return status === 'online' ? null : <DisconnectedBanner isConnecting={status === 'connecting'} />;
+  return status === 'online' ? <RefreshFailureBanner /> : <DisconnectedBanner isConnecting={status === 'connecting'} />;
 }

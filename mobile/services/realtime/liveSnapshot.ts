@@ -1,5 +1,4 @@
 import type { Device, DeviceState } from '@fanstead/domain/schemas/device';
-import { selectServerTimeMs } from '@/store/clockSlice';
 import { lastSyncRestored } from '@/store/connectionSlice';
 import { devicesFetched, selectAllDeviceStates } from '@/store/deviceStatesSlice';
 import type { SessionScope } from '../sessionScope';
@@ -13,11 +12,11 @@ interface LiveSnapshot {
 }
 
 /** Saves the live device states for a cold start without a network. Does nothing unless the app is online. */
-export function saveLiveSnapshot({ store, queryClient }: SessionScope): void {
+export function saveLiveSnapshot({ store, queryClient }: SessionScope, syncedAtMs: number): void {
   const state = store.getState();
   if (state.connection.status !== 'online') return;
   queryClient.setQueryData<LiveSnapshot>(QUERY_KEY, {
-    syncedAtMs: selectServerTimeMs(state),
+    syncedAtMs,
     deviceStates: selectAllDeviceStates(state),
   });
 }

@@ -43,10 +43,7 @@ export function applyServerEvents(socket: ServerSocket, { store, queryClient, se
     scheduleReload('dashboard');
   });
 
-  socket.on('programState', () => {
-    scheduleReload('programs');
-    scheduleReload('devices');
-  });
+  socket.on('programState', () => scheduleReload('programs'));
 
   socket.on('recordsChanged', ({ collections }) => {
     for (const collection of collections) scheduleReload(collection);

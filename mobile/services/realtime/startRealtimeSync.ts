@@ -1,46 +1,46 @@
 import { SECOND_MS } from '@fanstead/domain/time';
-import { selectServerTimeMs } from '@/store/clockSlice';
-import { commandsReceived, selectAllPendingCommands } from '@/store/commandsSlice';
 import { connectionLost, connectionOpened } from '@/store/connectionSlice';
 import { selectScopeKey } from '@/store/sessionSlice';
 import { subscribeToSelector } from '@/store/store';
-import { fetchCommand } from '../farmApi';
 import type { Unsubscribe } from '../platform/platformServices';
 import { reloadQueries } from '../query/queryClient';
 import type { SessionScope } from '../sessionScope';
 import { restoreLiveSnapshot, saveLiveSnapshot } from './liveSnapshot';
+import { refetchPendingCommands } from './refetchPendingCommands';
 import { applyServerEvents } from './serverEvents';
 import { openSocket } from './socket';
 
-const SNAPSHOT_INTERVAL_MS = 15 * SECOND_MS;
+const SYNC_INTERVAL_MS = 15 * SECOND_MS;
 
 /** Keeps the store and the query cache in sync with the server, until the returned function is called. */
 export function startRealtimeSync(scope: SessionScope, companyId: string): Unsubscribe {
-  const { platform, store, api, queryClient, session } = scope;
+  const { platform, store, queryClient, serverClock, session } = scope;
+  // A dead connection is noticed late, even hours late in a suspended app. The data is as old as the last packet.
+  let lastContactPhoneTimeMs = 0;
   restoreLiveSnapshot(scope);
   const { socket, connectNow, closeSocket } = openSocket(scope, companyId, markOffline);
 
+  function recordContact(): void {
+    lastContactPhoneTimeMs = Date.now();
+  }
+
+  function getLastContactMs(): number {
+    return serverClock.convertToServerTime(lastContactPhoneTimeMs);
+  }
+
   function markOffline(): void {
-    saveLiveSnapshot(scope);
-    store.dispatch(connectionLost({ nowMs: selectServerTimeMs(store.getState()) }));
+    saveLiveSnapshot(scope, getLastContactMs());
+    store.dispatch(connectionLost({ lastContactMs: getLastContactMs() }));
   }
 
   function sendSubscription(): void {
     socket.emit('subscribe', { barnId: store.getState().connection.subscribedBarnId });
   }
 
-  async function refetchCommand(commandId: string): Promise<void> {
-    store.dispatch(commandsReceived([await fetchCommand(api, commandId)]));
-  }
-
   /** The server replays no events, so everything that they could have changed is fetched again. */
   function fetchMissedChanges(): void {
     sendSubscription();
-    void Promise.allSettled([
-      reloadQueries(queryClient),
-      session.refreshMemberships(),
-      ...selectAllPendingCommands(store.getState()).map(({ id }) => refetchCommand(id)),
-    ]);
+    void Promise.allSettled([reloadQueries(queryClient), session.refreshMemberships(), refetchPendingCommands(scope)]);
   }
 
   function handleSubscriptionChange(barnId: string | null): void {
@@ -60,18 +60,25 @@ export function startRealtimeSync(scope: SessionScope, companyId: string): Unsub
   }
 
   function stopSync(): void {
-    clearInterval(snapshotTimer);
+    clearInterval(syncTimer);
     subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
     socket.off();
     closeSocket();
   }
 
+  socket.onAny(recordContact);
+  socket.io.on('ping', recordContact);
   socket.on('connect', () => {
+    recordContact();
     store.dispatch(connectionOpened());
-    saveLiveSnapshot(scope);
+    saveLiveSnapshot(scope, getLastContactMs());
     fetchMissedChanges();
   });
-  const snapshotTimer = setInterval(() => saveLiveSnapshot(scope), SNAPSHOT_INTERVAL_MS);
+  const syncTimer = setInterval(() => {
+    saveLiveSnapshot(scope, getLastContactMs());
+    // The refetch after a reconnect can fail, which must not leave a command pending forever.
+    if (socket.connected) void refetchPendingCommands(scope);
+  }, SYNC_INTERVAL_MS);
   const subscriptions = [
     applyServerEvents(socket, scope),
     platform.subscribeToNetwork(handleNetworkChange),
