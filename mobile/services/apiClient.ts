@@ -16,7 +16,7 @@ export interface ApiClient {
   put: <T>(path: string, body?: unknown) => Promise<T>;
   patch: <T>(path: string, body?: unknown) => Promise<T>;
   delete: <T>(path: string) => Promise<T>;
-  upload: <T>(path: string, formData: FormData) => Promise<T>;
+  upload: <T>(path: string, formData: FormData, onProgress: (fraction: number) => void) => Promise<T>;
   createImageSource: (path: string) => { uri: string; headers: Record<string, string> };
 }
 
@@ -73,13 +73,14 @@ export function createApiClient({ store, settings, tokens, sendRequest }: ApiCli
     put: (url, data = {}) => sendAuthenticated({ method: 'PUT', url, data }),
     patch: (url, data = {}) => sendAuthenticated({ method: 'PATCH', url, data }),
     delete: (url) => sendAuthenticated({ method: 'DELETE', url }),
-    upload: (url, data) =>
+    upload: (url, data, onProgress) =>
       sendAuthenticated({
         method: 'POST',
         url,
         data,
         headers: { 'Content-Type': 'multipart/form-data' },
         timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: ({ progress = 0 }) => onProgress(progress),
       }),
     createImageSource: (path) => ({ uri: `${settings.getServerUrl()}${path}`, headers: createHeaders() }),
   };

@@ -6,7 +6,7 @@ import type { ServerClock } from './serverClock';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
-export type HttpRequest = Pick<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data' | 'headers' | 'timeout'>;
+export type HttpRequest = Omit<AxiosRequestConfig, 'baseURL'>;
 
 /** Resolves to the response body, or rejects with an `ApiError`. */
 export type SendRequest = <T>(request: HttpRequest) => Promise<T>;

@@ -4,7 +4,7 @@ export const scenes: Scene[] = [
   {
     name: 'form',
     login: 'signedOut',
-    open: ({ page, t }) => page.getByText(t('signIn.subtitle')).waitFor(),
+    open: ({ page, t }) => page.getByText(t('signIn.title')).waitFor(),
   },
   {
     name: 'error',

@@ -2,7 +2,7 @@ import { loginRequestSchema } from '@fanstead/domain/schemas/auth';
 import { FormikProvider } from 'formik';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { Keyboard, useWindowDimensions, View, type TextInput } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { FormPasswordField, FormTextField } from '@/components/common/formFields';
@@ -16,16 +16,26 @@ import type { ScreenProps } from '@/navigation/types';
 import { ServerAddressDialog } from './ServerAddressDialog';
 import { SignInHeader } from './SignInHeader';
 
+/** In a shorter window, the introduction shrinks to keep the sign-in button in view. */
+const FULL_LAYOUT_MIN_HEIGHT = 760;
+const COMPACT_ILLUSTRATION_SIZE = 120;
+
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { signIn } = useSession();
   const { serverUrl } = useSettings();
+  const isShortWindow = useWindowDimensions().height < FULL_LAYOUT_MIN_HEIGHT;
   const passwordInput = useRef<TextInput>(null);
   const [isEditingServer, setIsEditingServer] = useState(false);
   const form = useSchemaForm({
     initialValues: { email: '', password: '' },
     schema: loginRequestSchema,
-    onSubmit: async (credentials) => (serverUrl === null ? setIsEditingServer(true) : signIn(credentials)),
+    onSubmit: async (credentials) => {
+      // The keyboard would cover the error message.
+      Keyboard.dismiss();
+      if (serverUrl === null) setIsEditingServer(true);
+      else await signIn(credentials);
+    },
   });
 
   // The invitation and password reset screens return here with the account's address.
@@ -48,13 +58,15 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
       }
     >
       <View className="items-center gap-1">
-        <FarmIllustration />
+        <FarmIllustration size={isShortWindow ? COMPACT_ILLUSTRATION_SIZE : undefined} />
         <AppText role="heading" variant="title" centered className="mt-2">
           {t('signIn.title')}
         </AppText>
-        <AppText color="muted" centered>
-          {t('signIn.subtitle')}
-        </AppText>
+        {!isShortWindow && (
+          <AppText color="muted" centered>
+            {t('signIn.subtitle')}
+          </AppText>
+        )}
       </View>
       <FormikProvider value={form}>
         <FormTextField
