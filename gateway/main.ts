@@ -27,7 +27,7 @@ async function runCheck(filePath: string): Promise<void> {
 
 program.name('gateway').description('Connects Modbus fans, valves and sensors to a Fanstead server');
 program
-  .command('run')
+  .command('run', { isDefault: true })
   .description('report the devices to the server and apply its commands')
   .argument('[file]', 'configuration file', 'gateway.yaml')
   .action(runGateway);

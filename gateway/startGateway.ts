@@ -25,7 +25,7 @@ export interface Gateway {
   stop(): Promise<void>;
 }
 
-/** Throws when the data directory is unusable. An unreachable server or bus is retried for ever. */
+/** Throws when the data directory is unusable. An unreachable server or bus is retried indefinitely. */
 export function startGateway(config: GatewayConfig, clock: Clock, logger: Logger): Gateway {
   const manualStops = openManualStops(join(config.dataDirectory, 'manual-stops'), logger);
   const history = openHistoryBuffer(join(config.dataDirectory, 'history'));
@@ -58,19 +58,18 @@ export function startGateway(config: GatewayConfig, clock: Clock, logger: Logger
     await Promise.all([...workers.values()].map(({ poller }) => poller.pollIfDue()));
   }
 
-  const synchronizeWithServer = serializeCalls(async () => {
-    if (await link.connectIfDue()) {
-      // The live state precedes the history: programs and alarms depend on it.
-      for (const { poller } of workers.values()) poller.schedulePoll(0);
-      await pollDueDevices();
-    }
+  const restoreConnection = serializeCalls(async () => {
+    if (!(await link.connectIfDue())) return;
+    // The live state precedes the history: programs and alarms depend on it.
+    for (const { poller } of workers.values()) poller.schedulePoll(0);
+    await pollDueDevices();
     await replayHistory(history, link, clock).catch((error: unknown) => {
       logger.error({ reason: getErrorMessage(error) }, 'Cannot send the buffered readings');
     });
   });
 
   async function runCycle(): Promise<void> {
-    await Promise.all([synchronizeWithServer(), pollDueDevices()]);
+    await Promise.all([restoreConnection(), pollDueDevices()]);
   }
 
   const cancelInterval = clock.scheduleInterval(CYCLE_INTERVAL_MS, runCycle);

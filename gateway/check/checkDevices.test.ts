@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { parseConfig } from '../config/parseConfig';
 import { createClimateSensor, createRelayBoard } from '../testing/emulatedUnits';
 import { startModbusEmulator } from '../testing/modbusEmulator';
@@ -6,7 +6,7 @@ import { createTestClock } from '../testing/testClock';
 import { checkDevices } from './checkDevices';
 import { formatCheckTable } from './formatCheckTable';
 
-test('reads the devices after a silent one, and writes nothing to an open valve', async () => {
+it('reads the devices after a silent one, and writes nothing to an open valve', async () => {
   const clock = createTestClock();
   const board = createRelayBoard(clock);
   board.writeCoil(0, 0xff00);
@@ -33,7 +33,7 @@ test('reads the devices after a silent one, and writes nothing to an open valve'
   expect(board.writes).toEqual([]);
 });
 
-test('prints the reading and the problem of each device', () => {
+it('prints the reading and the problem of each device', () => {
   const table = formatCheckTable([
     { busName: 'COM3', unitId: 1, hardwareId: 'fan-1', report: { on: true, speedPct: 60, rpm: 900, powerW: null } },
     { busName: 'COM3', unitId: 2, hardwareId: 'fan-2', report: { on: false, fault: 'Motor blocked' } },

@@ -28,22 +28,26 @@ const busShape = {
   devices: z.array(deviceEntrySchema).min(1),
 };
 
-const busEntrySchema = z.discriminatedUnion('protocol', [
-  z.strictObject({
-    protocol: z.literal('rtu'),
-    path: textSchema,
-    baudRate: z.int().min(1200).max(256_000),
-    parity: z.enum(['none', 'even', 'odd']),
-    stopBits: z.literal([1, 2]).default(1),
-    ...busShape,
-  }),
-  z.strictObject({
-    protocol: z.literal('tcp'),
-    host: z.union([z.hostname(), z.ipv6()], 'must be a host name or an IP address without a port'),
-    port: z.int().min(1).max(65_535).default(502),
-    ...busShape,
-  }),
-]);
+const busEntrySchema = z.discriminatedUnion(
+  'protocol',
+  [
+    z.strictObject({
+      protocol: z.literal('rtu'),
+      path: textSchema,
+      baudRate: z.int().min(1200).max(256_000),
+      parity: z.enum(['none', 'even', 'odd']),
+      stopBits: z.literal([1, 2]).default(1),
+      ...busShape,
+    }),
+    z.strictObject({
+      protocol: z.literal('tcp'),
+      host: z.union([z.hostname(), z.ipv6()], 'must be a host name or an IP address without a port'),
+      port: z.int().min(1).max(65_535).default(502),
+      ...busShape,
+    }),
+  ],
+  'must be rtu or tcp',
+);
 export type BusEntry = z.infer<typeof busEntrySchema>;
 
 export const configFileSchema = z.strictObject({

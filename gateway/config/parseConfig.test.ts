@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { parseConfig } from './parseConfig';
 
 const EXAMPLE = readFileSync(new URL('../gateway.example.yaml', import.meta.url), 'utf8');
 
-test('accepts the example file, and keeps its data beside it', () => {
+it('accepts the example file, and keeps its data beside it', () => {
   const config = parseConfig(EXAMPLE, '/etc/fanstead/gateway.yaml');
 
   expect(config.dataDirectory).toBe('/etc/fanstead/gateway-data');
@@ -14,17 +14,20 @@ test('accepts the example file, and keeps its data beside it', () => {
   ]);
 });
 
-test('reads a file with a byte order mark and CRLF line endings', () => {
-  const windowsText = `\uFEFF${EXAMPLE.replaceAll('\n', '\r\n')}`;
-
-  expect(parseConfig(windowsText, 'gateway.yaml')).toEqual(parseConfig(EXAMPLE, 'gateway.yaml'));
+it.each([
+  ['a byte order mark and CRLF line endings', `\uFEFF${EXAMPLE.replaceAll('\n', '\r\n')}`],
+  ['CR line endings', EXAMPLE.replaceAll('\n', '\r')],
+  ['no-break spaces', EXAMPLE.replaceAll(' ', '\u00a0')],
+])('reads a file with %s', (_title, text) => {
+  expect(parseConfig(text, 'gateway.yaml')).toEqual(parseConfig(EXAMPLE, 'gateway.yaml'));
 });
 
-test.each([
+it.each([
   ['fallbackSpeedPct: 80', '', 'line 1: fallbackSpeedPct: is required'],
   ['Pct: 80', 'Pct: 80 %', 'line 10: fallbackSpeedPct: Invalid input: expected number, received string (found "80 %")'],
   ["'password from the app'", '012345', 'line 7: server.password: must be in quotes'],
   ['mqtt://', '', 'line 5: server.url: must be mqtt://host:port or mqtts://host:port (found "192.168.1.10:1883")'],
+  ['protocol: rtu', 'protocol: serial', 'line 13: buses[0].protocol: must be rtu or tcp'],
   ['baudRate', 'baudrate', 'line 15: buses[0].baudrate: unknown key'],
   ['    parity', '\tparity', 'line 16: Tabs are not allowed as indentation'],
   ['1.20', '1.20:502', 'line 26: buses[1].host: must be a host name or an IP address without a port'],
@@ -40,13 +43,13 @@ test.each([
   expect(() => parseConfig(EXAMPLE.replace(original, replacement), 'gateway.yaml')).toThrow(message);
 });
 
-test('refuses a sprinkler on a relay board without a timer', () => {
+it('refuses a sprinkler on a relay board without a timer', () => {
   const text = `${EXAMPLE}profiles: { waveshare-relay: { kind: relay, channelCount: 4, coilAddress: 0 } }`;
 
   expect(() => parseConfig(text, 'gateway.yaml')).toThrow('has no timer, which a sprinkler needs to close by itself');
 });
 
-test('refuses a drive profile that has a control word but cannot confirm a start', () => {
+it('refuses a drive profile that has a control word but cannot confirm a start', () => {
   const text = `${EXAMPLE}profiles:
     inverter:
       kind: drive

@@ -14,7 +14,9 @@ export interface GatewayConfig {
 /** Parses the YAML `text` of the file at `filePath`. Throws an error that lists the issues. */
 export function parseConfig(text: string, filePath: string): GatewayConfig {
   const lineCounter = new LineCounter();
-  const document = parseDocument(text, { lineCounter, merge: true, prettyErrors: false });
+  // Text that is copied from a web page or a chat has no-break spaces, which YAML does not take as indentation.
+  const normalizedText = text.replaceAll('\u00a0', ' ').replace(/\r\n?/g, '\n');
+  const document = parseDocument(normalizedText, { lineCounter, merge: true, prettyErrors: false });
 
   function createError(issues: ConfigIssue[]): Error {
     return new Error(issues.map((issue) => `${filePath}, ${formatIssue(issue, document, lineCounter)}`).join('\n'));

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { createClimateSensor, createEcFan, createRelayBoard } from '../testing/emulatedUnits';
 import { createTestClock } from '../testing/testClock';
 import { startTestGateway } from '../testing/testGateway';
@@ -22,7 +22,7 @@ async function startBarn(options) {
   return { ...gateway, fan, board };
 }
 
-test('repeats a command whose first frame is lost', async () => {
+it('repeats a command whose first frame is lost', async () => {
   const { broker, fan } = await startBarn({ timeoutMs: 500 });
   fan.ignoredRequestCount = 1;
 
@@ -31,7 +31,7 @@ test('repeats a command whose first frame is lost', async () => {
   expect(answer).toEqual({ commandId: 'command-1', on: true, speedPct: 60, fault: null });
 });
 
-test('answers a command to a silent device with an error and no state', async () => {
+it('answers a command to a silent device with an error and no state', async () => {
   const { broker, fan } = await startBarn({ timeoutMs: 50 });
   fan.ignoredRequestCount = Infinity;
 
@@ -40,7 +40,7 @@ test('answers a command to a silent device with an error and no state', async ()
   expect(answer).toEqual({ commandId: 'command-1', error: 'Timed out' });
 });
 
-test('confirms a command after at most two timeouts of a silent board with eight pending commands', async () => {
+it('confirms a command after at most two timeouts of a silent board with eight pending commands', async () => {
   const { broker, board } = await startBarn({ timeoutMs: 500 });
   Object.assign(board, { ignoredRequestCount: Infinity, requestCount: 0 });
 
@@ -51,7 +51,7 @@ test('confirms a command after at most two timeouts of a silent board with eight
   expect(board.requestCount).toBeLessThanOrEqual(2);
 });
 
-test('ends in the state of the latest of several quick commands', async () => {
+it('ends in the state of the latest of several quick commands', async () => {
   const { broker, fan } = await startBarn();
 
   broker.publishCommand('fan', { action: 'setSpeed', value: 100 });
@@ -62,7 +62,7 @@ test('ends in the state of the latest of several quick commands', async () => {
   expect(broker.listReports('fan').filter(({ error }) => error)).toEqual([]);
 });
 
-test.each([
+it.each([
   ['sensor', 'A sensor does not accept commands'],
   ['removed-fan', 'The gateway has no device removed-fan'],
 ])('answers a command to %s with an error', async (hardwareId, error) => {
@@ -71,7 +71,7 @@ test.each([
   expect(await broker.sendCommand(hardwareId, { action: 'off' })).toEqual({ commandId: 'command-1', error });
 });
 
-test('keeps working after a malformed command', async () => {
+it('keeps working after a malformed command', async () => {
   const { broker } = await startBarn();
 
   broker.publishPayload('fan', '{"action":');

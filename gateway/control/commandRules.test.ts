@@ -1,8 +1,8 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { isBelowFallbackSpeed, isManuallyStopped, resolveOutputValue } from './commandRules';
 
 describe('resolveOutputValue', () => {
-  test.each([
+  it.each([
     ['fan', 'on', 62, 62],
     ['fan', 'setSpeed', 0, 0],
     ['fan', 'off', null, 0],
@@ -12,7 +12,7 @@ describe('resolveOutputValue', () => {
     expect(resolveOutputValue(type, { action, value })).toBe(expected);
   });
 
-  test.each([
+  it.each([
     ['fan', 'setSpeed', 105, 'value must be an integer in the range 0..100, received 105'],
     ['fan', 'on', null, 'value must be an integer in the range 0..100, received null'],
     ['fan', 'sprinklerRun', 5, 'The gateway has this device as a fan, which does not accept sprinklerRun'],
@@ -23,7 +23,7 @@ describe('resolveOutputValue', () => {
 });
 
 describe('isManuallyStopped', () => {
-  test.each([
+  it.each([
     [false, 'user', 0, true],
     [false, 'group', 0, true],
     [false, 'program', 0, false],
@@ -36,7 +36,7 @@ describe('isManuallyStopped', () => {
 });
 
 describe('isBelowFallbackSpeed', () => {
-  test.each([
+  it.each([
     [{ on: true, speedPct: 75 }, 80, true],
     [{ on: true, speedPct: 80 }, 80, false],
     [{ on: false }, 80, true],

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@fanstead/domain/time';
 import { rmSync } from 'node:fs';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createEcFan, createRelayBoard } from '../testing/emulatedUnits';
 import { createTestClock } from '../testing/testClock';
 import { startTestGateway } from '../testing/testGateway';
@@ -13,7 +13,7 @@ async function startFan(options) {
 }
 
 describe('polling', () => {
-  test('reports every 15 s', async () => {
+  it('reports every 15 s', async () => {
     const { broker, clock } = await startFan();
 
     await clock.advanceTime(14_999);
@@ -22,7 +22,7 @@ describe('polling', () => {
     expect(broker.listReports('fan')).toHaveLength(2);
   });
 
-  test('publishes nothing for a silent device', async () => {
+  it('publishes nothing for a silent device', async () => {
     const { broker, clock, unit } = await startFan({ timeoutMs: 500 });
     unit.ignoredRequestCount = Infinity;
 
@@ -31,7 +31,7 @@ describe('polling', () => {
     expect(broker.listReports('fan')).toHaveLength(1);
   });
 
-  test('reconnects to a bus that was unreachable', async () => {
+  it('reconnects to a bus that was unreachable', async () => {
     const { broker, bus, clock } = await startFan({ timeoutMs: 500 });
     bus.setReachable(false);
     await clock.advanceTime(15_000);
@@ -44,7 +44,7 @@ describe('polling', () => {
 });
 
 describe('fallback', () => {
-  test('raises a fan after 5 min without the server', async () => {
+  it('raises a fan after 5 min without the server', async () => {
     const { broker, clock, getSpeedPct } = await startFan();
     await broker.sendCommand('fan', { action: 'setSpeed', value: 30 });
     await clock.advanceTime(15_000);
@@ -56,7 +56,7 @@ describe('fallback', () => {
     expect(getSpeedPct()).toBe(80);
   });
 
-  test.each([
+  it.each([
     ['starts a fan that a program stopped', { action: 'off', source: 'program' }, 80],
     ['does not start a fan that a person stopped or locked', { action: 'off', source: 'user' }, 0],
     ['does not slow a faster fan', { action: 'setSpeed', value: 100 }, 100],
@@ -71,7 +71,7 @@ describe('fallback', () => {
     expect(getSpeedPct()).toBe(expectedSpeedPct);
   });
 
-  test('does not start a fan that was silent when a person stopped it', async () => {
+  it('does not start a fan that was silent when a person stopped it', async () => {
     const { broker, clock, unit, restartGateway, getSpeedPct } = await startFan({ timeoutMs: 500 });
     unit.ignoredRequestCount = 2;
     await broker.sendCommand('fan', { action: 'off' });
@@ -83,7 +83,7 @@ describe('fallback', () => {
     expect(getSpeedPct()).toBe(0);
   });
 
-  test('applies when the server accepts connections but stores nothing', async () => {
+  it('applies when the server accepts connections but stores nothing', async () => {
     const { broker, clock, getSpeedPct } = await startFan();
     broker.limitStorage(0);
 
@@ -92,7 +92,7 @@ describe('fallback', () => {
     expect(getSpeedPct()).toBe(80);
   });
 
-  test('applies again to a fan that lost its setpoint in a power cut', async () => {
+  it('applies again to a fan that lost its setpoint in a power cut', async () => {
     const { broker, clock, unit, getSpeedPct } = await startFan();
     broker.setReachable(false);
     await clock.advanceTime(5 * MINUTE_MS);
@@ -103,7 +103,7 @@ describe('fallback', () => {
     expect(getSpeedPct()).toBe(80);
   });
 
-  test('applies when the data directory has failed', async () => {
+  it('applies when the data directory has failed', async () => {
     const { broker, clock, dataDirectory, getSpeedPct } = await startFan();
     broker.setReachable(false);
     rmSync(dataDirectory, { recursive: true });
@@ -113,7 +113,7 @@ describe('fallback', () => {
     expect(getSpeedPct()).toBe(80);
   });
 
-  test('does not apply when the server acknowledges the first report in 10 min', async () => {
+  it('does not apply when the server acknowledges the first report in 10 min', async () => {
     const { clock, getSpeedPct } = await startFan();
 
     await clock.advanceTime(10 * MINUTE_MS);
@@ -121,7 +121,7 @@ describe('fallback', () => {
     expect(getSpeedPct()).toBe(0);
   });
 
-  test('switches a relay fan on and leaves the valve on the same board closed', async () => {
+  it('switches a relay fan on and leaves the valve on the same board closed', async () => {
     const board = createRelayBoard(createTestClock());
     const { broker, clock } = await startTestGateway({
       units: { 1: board },
@@ -135,5 +135,23 @@ describe('fallback', () => {
     await clock.advanceTime(5 * MINUTE_MS);
 
     expect(board.writes).toEqual([[0, 0xff00]]);
+  });
+
+  it('starts relay fans 500 ms apart', async () => {
+    const clock = createTestClock();
+    const startTimesMs = [];
+    const { broker } = await startTestGateway({
+      clock,
+      units: { 1: { ...createRelayBoard(clock), writeCoil: () => startTimesMs.push(clock.getUptimeMs()) } },
+      devices: [
+        { hardwareId: 'fan-1', profile: 'waveshare-relay', unitId: 1, channel: 1, type: 'fan' },
+        { hardwareId: 'fan-2', profile: 'waveshare-relay', unitId: 1, channel: 2, type: 'fan' },
+      ],
+    });
+    broker.setReachable(false);
+
+    await clock.advanceTime(5 * MINUTE_MS);
+
+    expect(startTimesMs).toEqual([300_000, 300_500]);
   });
 });

@@ -1,3 +1,4 @@
+import { RELAY_START_INTERVAL_MS } from '@fanstead/domain/commands/issueCommand';
 import type { Report } from '@fanstead/domain/schemas/nativeProtocol';
 import { MINUTE_MS, SECOND_MS } from '@fanstead/domain/time';
 import type { Fan } from '../devices/device';
@@ -30,9 +31,12 @@ export function createPoller(context: DeviceContext): Poller {
   /** Decides while it holds the bus, so that it cannot overwrite a command that arrived meanwhile. */
   async function applyFallback(fan: Fan, unit: ModbusUnit): Promise<void> {
     if (link.getTimeSinceAcknowledgementMs() < FALLBACK_DELAY_MS || manualStops.isStopped(hardwareId)) return;
-    if (!isBelowFallbackSpeed(await fan.readOutput(unit), fallbackSpeedPct)) return;
+    const output = await fan.readOutput(unit);
+    if (!isBelowFallbackSpeed(output, fallbackSpeedPct)) return;
     await fan.writeOutput(unit, fallbackSpeedPct);
     logger.warn({ fallbackSpeedPct }, 'Raised the fan to the fallback speed');
+    // Holding the bus spaces the starts of relay fans, which limits the inrush current.
+    if (output.speedControl === false) await clock.waitFor(RELAY_START_INTERVAL_MS);
   }
 
   function bufferReport(report: Report, timeMs: number): void {

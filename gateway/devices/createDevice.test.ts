@@ -1,11 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createClimateSensor, createRelayBoard } from '../testing/emulatedUnits';
 import { createUnit } from '../testing/modbusEmulator';
 import { createTestClock } from '../testing/testClock';
 import { startTestGateway } from '../testing/testGateway';
 
 describe('sensor', () => {
-  test('reads 0xFF33 as -20.5 °C', async () => {
+  it('reads 0xFF33 as -20.5 °C', async () => {
     const unit = createClimateSensor();
     unit.input[1] = 0xff33;
 
@@ -17,7 +17,7 @@ describe('sensor', () => {
     expect(broker.listReports('sensor')).toEqual([{ type: 'sensor', tempC: -20.5, humidityPct: 54.6 }]);
   });
 
-  test.each([
+  it.each([
     [{ scale: 0.01 }, [0xfe0c], -5],
     [{ format: 'float32' }, [0x41c9, 0x999a], 25.2],
     [{ format: 'float32', wordOrder: 'lowFirst' }, [0x999a, 0x41c9], 25.2],
@@ -34,7 +34,7 @@ describe('sensor', () => {
 });
 
 describe('relay fan', () => {
-  test('switches its channel on for any speed above 0', async () => {
+  it('switches its channel on for any speed above 0', async () => {
     const board = createRelayBoard(createTestClock());
     const { broker } = await startTestGateway({
       units: { 1: board },

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createAbbDrive, createDanfossDrive, createDeltaDrive, createEcFan } from '../testing/emulatedUnits';
 import { startTestGateway } from '../testing/testGateway';
 
@@ -14,7 +14,7 @@ describe.each([
   ['abb-acs580', createAbbDrive, [[1, 12_000], [0, 0x0476], [0, 0x047f]], [[0, 0x0476], [1, 0]]],
   ['danfoss-fc51', createDanfossDrive, [[50_009, 9830], [49_999, 0x047c]], [[49_999, 0x043c], [50_009, 0]]],
 ])('%s', (profile, createDriveUnit, startWrites, stopWrites) => {
-  test('starts at 60 % and confirms the setpoint', async () => {
+  it('starts at 60 % and confirms the setpoint', async () => {
     const unit = createDriveUnit();
     const { broker } = await startFan(profile, unit);
 
@@ -24,7 +24,7 @@ describe.each([
     expect(answer).toEqual({ commandId: 'command-1', on: true, speedPct: 60, fault: null });
   });
 
-  test('confirms a stop without waiting for the ramp down', async () => {
+  it('confirms a stop without waiting for the ramp down', async () => {
     const unit = createDriveUnit();
     const { broker } = await startFan(profile, unit);
     await broker.sendCommand('fan', { action: 'on', value: 60 });
@@ -37,7 +37,7 @@ describe.each([
 });
 
 describe('measurements', () => {
-  test('reports the RPM and power of an EC fan 3 s after a command', async () => {
+  it('reports the RPM and power of an EC fan 3 s after a command', async () => {
     const { broker, clock } = await startFan('ebm-papst', createEcFan());
     await broker.sendCommand('fan', { action: 'setSpeed', value: 60 });
 
@@ -46,7 +46,7 @@ describe('measurements', () => {
     expect(broker.listReports('fan').at(-1)).toMatchObject({ type: 'fan', speedControl: true, rpm: 900, powerW: 600 });
   });
 
-  test.each([
+  it.each([
     ['abb-acs355', { 101: 1450, 105: 22 }],
     ['abb-acs580', { 20_201: 0x3668, 20_202: 0x0002, 20_227: 220, 20_228: 0 }],
   ])('scales the RPM and power of %s', async (profile, registers) => {
@@ -58,7 +58,7 @@ describe('measurements', () => {
     expect(broker.listReports('fan')).toMatchObject([{ rpm: 1450, powerW: 2200 }]);
   });
 
-  test('reports a fan whose model has no power register', async () => {
+  it('reports a fan whose model has no power register', async () => {
     const unit = createEcFan();
     delete unit.input[0xd027];
 
@@ -69,7 +69,7 @@ describe('measurements', () => {
 });
 
 describe('faults', () => {
-  test('names the fault bits', async () => {
+  it('names the fault bits', async () => {
     const unit = createEcFan();
     unit.input[0xd011] = 0x00b0;
 
@@ -78,7 +78,7 @@ describe('faults', () => {
     expect(broker.listReports('fan')).toMatchObject([{ fault: 'Motor overheated, Motor blocked' }]);
   });
 
-  test.each([
+  it.each([
     [0x0315, 'Fault code 21'],
     [0x0300, null],
   ])('reports the error code but not the warning code of the Delta register value %i', async (value, fault) => {
@@ -90,7 +90,7 @@ describe('faults', () => {
     expect(broker.listReports('fan')).toMatchObject([{ fault }]);
   });
 
-  test('fails the start of a tripped drive with its fault', async () => {
+  it('fails the start of a tripped drive with its fault', async () => {
     const unit = createDanfossDrive();
     unit.holding[50_199] = 0x0608;
     const { broker } = await startFan('danfoss-fc51', unit);
@@ -100,7 +100,7 @@ describe('faults', () => {
     expect(answer).toMatchObject({ on: false, error: 'Drive tripped' });
   });
 
-  test('fails a start that the drive accepts but does not execute', async () => {
+  it('fails a start that the drive accepts but does not execute', async () => {
     const { broker } = await startFan('danfoss-fc51', { ...createDanfossDrive(), onRegisterWrite: undefined });
 
     const answer = await broker.sendCommand('fan', { action: 'on', value: 100 });
@@ -108,7 +108,7 @@ describe('faults', () => {
     expect(answer).toMatchObject({ on: false, error: 'The device ignored the command' });
   });
 
-  test('writes no run word to a drive in local control', async () => {
+  it('writes no run word to a drive in local control', async () => {
     const unit = createDanfossDrive();
     unit.holding[50_199] = 0x0407;
     const { broker } = await startFan('danfoss-fc51', unit);
@@ -119,7 +119,7 @@ describe('faults', () => {
     expect(unit.writes).toEqual([]);
   });
 
-  test('does not confirm the stop of a drive that runs in local control', async () => {
+  it('does not confirm the stop of a drive that runs in local control', async () => {
     const unit = createDanfossDrive();
     unit.holding[50_199] = 0x0c07;
     const { broker } = await startFan('danfoss-fc51', unit);
@@ -129,7 +129,7 @@ describe('faults', () => {
     expect(answer).toMatchObject({ on: true, error: 'Drive is not in remote control' });
   });
 
-  test('does not confirm the stop of an EC fan that keeps running at setpoint 0', async () => {
+  it('does not confirm the stop of an EC fan that keeps running at setpoint 0', async () => {
     const unit = createEcFan();
     unit.holding[0xd112] = 0;
     const { broker } = await startFan('ebm-papst', unit);
@@ -140,7 +140,7 @@ describe('faults', () => {
   });
 });
 
-test('changes the speed of a running ABB drive without the prepare word, which would stop it', async () => {
+it('changes the speed of a running ABB drive without the prepare word, which would stop it', async () => {
   const unit = createAbbDrive();
   const { broker } = await startFan('abb-acs355', unit);
   await broker.sendCommand('fan', { action: 'setSpeed', value: 60 });
@@ -151,7 +151,7 @@ test('changes the speed of a running ABB drive without the prepare word, which w
   expect(unit.writes.map(([, value]) => value)).toEqual([20_000, 0x047f]);
 });
 
-test('scales the setpoint with the fullScale of the device entry', async () => {
+it('scales the setpoint with the fullScale of the device entry', async () => {
   const unit = createDeltaDrive();
   const { broker } = await startFan('delta-ms300', unit, { fullScale: 6000 });
 

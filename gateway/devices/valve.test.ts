@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@fanstead/domain/time';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { createRelayBoard } from '../testing/emulatedUnits';
 import { createTestClock } from '../testing/testClock';
 import { startTestGateway } from '../testing/testGateway';
@@ -15,7 +15,7 @@ async function startValve(boardOptions) {
   return { ...gateway, board, isOpen: () => board.readCoil(1) };
 }
 
-test("opens only through the board's timer", async () => {
+it("opens only through the board's timer", async () => {
   const { broker, board } = await startValve();
 
   const answer = await broker.sendCommand('valve', { action: 'sprinklerRun', value: 5 });
@@ -24,7 +24,7 @@ test("opens only through the board's timer", async () => {
   expect(answer).toEqual({ commandId: 'command-1', on: true });
 });
 
-test('reports the closing when the run ends, before the next regular poll', async () => {
+it('reports the closing when the run ends, before the next regular poll', async () => {
   const { broker, clock } = await startValve();
   await broker.sendCommand('valve', { action: 'sprinklerRun', value: 1 });
   await clock.advanceTime(59_000);
@@ -37,7 +37,7 @@ test('reports the closing when the run ends, before the next regular poll', asyn
   ]);
 });
 
-test('re-arms a timer that is shorter than the run with the remaining time', async () => {
+it('re-arms a timer that is shorter than the run with the remaining time', async () => {
   const { broker, board, clock, isOpen } = await startValve();
   await broker.sendCommand('valve', { action: 'sprinklerRun', value: 60 });
 
@@ -48,7 +48,7 @@ test('re-arms a timer that is shorter than the run with the remaining time', asy
   expect(board.writes.map(([, value]) => value)).toEqual([0x7fff, 18_000]);
 });
 
-test('closes on time when the gateway stops during the run', async () => {
+it('closes on time when the gateway stops during the run', async () => {
   const { broker, clock, stopGateway, isOpen } = await startValve();
   await broker.sendCommand('valve', { action: 'sprinklerRun', value: 5 });
   await stopGateway();
@@ -58,7 +58,7 @@ test('closes on time when the gateway stops during the run', async () => {
   expect(isOpen()).toBe(false);
 });
 
-test('does not reopen a valve that a power cut closed', async () => {
+it('does not reopen a valve that a power cut closed', async () => {
   const { broker, board, clock, isOpen } = await startValve();
   await broker.sendCommand('valve', { action: 'sprinklerRun', value: 60 });
 
@@ -68,7 +68,7 @@ test('does not reopen a valve that a power cut closed', async () => {
   expect(isOpen()).toBe(false);
 });
 
-test.each([false, true])('closes on off during a run, with holdsTimedRelay %s', async (holdsTimedRelay) => {
+it.each([false, true])('closes on off during a run, with holdsTimedRelay %s', async (holdsTimedRelay) => {
   const { broker, isOpen } = await startValve({ holdsTimedRelay });
   await broker.sendCommand('valve', { action: 'sprinklerRun', value: 60 });
 
@@ -78,7 +78,7 @@ test.each([false, true])('closes on off during a run, with holdsTimedRelay %s', 
   expect(isOpen()).toBe(false);
 });
 
-test('sends no pulse to a valve that is already closed', async () => {
+it('sends no pulse to a valve that is already closed', async () => {
   const { broker, board } = await startValve({ holdsTimedRelay: true });
 
   await broker.sendCommand('valve', { action: 'off' });
@@ -86,7 +86,7 @@ test('sends no pulse to a valve that is already closed', async () => {
   expect(board.writes).toEqual([[1, 0x0000]]);
 });
 
-test('closes an open valve after a gateway restart, also without the server', async () => {
+it('closes an open valve after a gateway restart, also without the server', async () => {
   const { broker, clock, restartGateway, isOpen } = await startValve();
   await broker.sendCommand('valve', { action: 'sprinklerRun', value: 60 });
   broker.setReachable(false);
@@ -97,7 +97,7 @@ test('closes an open valve after a gateway restart, also without the server', as
   expect(isOpen()).toBe(false);
 });
 
-test('refuses on, which has no duration', async () => {
+it('refuses on, which has no duration', async () => {
   const { broker, board } = await startValve();
 
   const answer = await broker.sendCommand('valve', { action: 'on', value: 100 });

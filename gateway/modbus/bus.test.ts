@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createBus } from './bus';
 
 function createRecordingBus() {
@@ -16,7 +16,7 @@ function createRecordingBus() {
   return { bus, executedNames, openConnection, runTransaction };
 }
 
-test('runs commands, then confirmations, then polls, each in order of arrival', async () => {
+it('runs commands, then confirmations, then polls, each in order of arrival', async () => {
   const { executedNames, runTransaction } = createRecordingBus();
 
   await Promise.all([
@@ -29,7 +29,7 @@ test('runs commands, then confirmations, then polls, each in order of arrival', 
   expect(executedNames).toEqual(['first command', 'second command', 'confirmation', 'poll']);
 });
 
-test('fails the queued transactions of a silent unit after one timeout, and reconnects for the others', async () => {
+it('fails the queued transactions of a silent unit after one timeout, and reconnects for the others', async () => {
   const { executedNames, openConnection, runTransaction } = createRecordingBus();
 
   const results = await Promise.allSettled([
@@ -43,7 +43,7 @@ test('fails the queued transactions of a silent unit after one timeout, and reco
   expect(openConnection).toHaveBeenCalledTimes(2);
 });
 
-test('still runs a command that arrives during a failing poll of the same unit', async () => {
+it('still runs a command that arrives during a failing poll of the same unit', async () => {
   const { bus, executedNames, runTransaction } = createRecordingBus();
   let command;
 
@@ -57,7 +57,7 @@ test('still runs a command that arrives during a failing poll of the same unit',
   expect(executedNames).toEqual(['command']);
 });
 
-test('keeps the connection and the queue after an exception response', async () => {
+it('keeps the connection and the queue after an exception response', async () => {
   const { executedNames, openConnection, runTransaction } = createRecordingBus();
   const exception = Object.assign(new Error('Illegal data address'), { modbusCode: 2 });
 
@@ -67,7 +67,7 @@ test('keeps the connection and the queue after an exception response', async () 
   expect(openConnection).toHaveBeenCalledTimes(1);
 });
 
-test('fails the whole queue after one failed connection attempt', async () => {
+it('fails the whole queue after one failed connection attempt', async () => {
   const { openConnection, runTransaction } = createRecordingBus();
   openConnection.mockRejectedValueOnce(new Error('No such file'));
 

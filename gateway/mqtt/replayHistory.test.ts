@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { openHistoryBuffer } from '../storage/historyBuffer';
 import { createClimateSensor } from '../testing/emulatedUnits';
 import { startTestGateway } from '../testing/testGateway';
@@ -22,7 +22,7 @@ async function startSensor() {
   return { ...gateway, unit, bufferReadings, listTimestamps };
 }
 
-test('sends the live state and then the buffered readings after an outage', async () => {
+it('sends the live state and then the buffered readings after an outage', async () => {
   const { broker, clock, unit } = await startSensor();
   broker.setReachable(false);
   unit.input[1] = 310;
@@ -42,7 +42,7 @@ test('sends the live state and then the buffered readings after an outage', asyn
   ]);
 });
 
-test('sends the buffered readings once, across gateway restarts', async () => {
+it('sends the buffered readings once, across gateway restarts', async () => {
   const { broker, clock, restartGateway, listTimestamps } = await startSensor();
   broker.setReachable(false);
   await clock.advanceTime(15_000);
@@ -54,7 +54,7 @@ test('sends the buffered readings once, across gateway restarts', async () => {
   expect(listTimestamps()).toEqual(['2026-07-01T12:00:15.000Z']);
 });
 
-test('resends a report without a PUBACK as history, never as live state', async () => {
+it('resends a report without a PUBACK as history, never as live state', async () => {
   const { broker, clock, unit } = await startSensor();
   broker.limitStorage(0);
   unit.input[1] = 310;
@@ -68,11 +68,11 @@ test('resends a report without a PUBACK as history, never as live state', async 
   expect(resentReports).toMatchObject([{ ts: '2026-07-01T12:00:15.000Z' }]);
 });
 
-test('loses no reading when the connection fails during the replay', async () => {
-  const { broker, clock, bufferReadings, listTimestamps } = await startSensor();
+it('loses no reading when the connection fails during the replay', async () => {
+  const { broker, clock, restartGateway, bufferReadings, listTimestamps } = await startSensor();
   bufferReadings(120);
   broker.limitStorage(70);
-  await clock.advanceTime(1000);
+  await restartGateway();
 
   broker.limitStorage(Infinity);
   await clock.advanceTime(5000);
@@ -80,11 +80,11 @@ test('loses no reading when the connection fails during the replay', async () =>
   expect(new Set(listTimestamps()).size).toBe(120);
 });
 
-test('sends 200 buffered readings per second', async () => {
-  const { clock, bufferReadings, listTimestamps } = await startSensor();
+it('sends 200 buffered readings per second', async () => {
+  const { clock, restartGateway, bufferReadings, listTimestamps } = await startSensor();
   bufferReadings(400);
 
-  await clock.advanceTime(0);
+  await restartGateway();
 
   expect(listTimestamps()).toHaveLength(400);
   expect(clock.getUptimeMs()).toBe(2000);

@@ -11,7 +11,6 @@ const BATCH_DELAY_MS = 250;
  * from its start, which is safe because the server stores each timestamp of a device once.
  */
 export async function replayHistory(history: HistoryBuffer, link: ServerLink, clock: Clock): Promise<void> {
-  if (!link.isConnected()) return;
   for (const name of history.listSegments()) {
     const entries = history.readSegment(name);
     for (let index = 0; index < entries.length; index += BATCH_SIZE) {

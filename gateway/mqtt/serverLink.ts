@@ -19,7 +19,6 @@ const RESPONSE_TIMEOUT_MS = 15 * SECOND_MS;
 export interface ServerLink {
   /** Connects unless connected or recently attempted. Returns true for a new connection. */
   connectIfDue(): Promise<boolean>;
-  isConnected(): boolean;
   /** Returns whether the server acknowledged the report, which means that it is stored. */
   publishReport(hardwareId: string, report: Report): Promise<boolean>;
   /** A server that accepts connections but stores nothing controls nothing, so only a PUBACK resets this time. */
@@ -56,7 +55,7 @@ export function createServerLink({ server, clock, logger, onCommand }: ServerLin
     }
   }
 
-  /** Ending the client rejects all of its pending requests. */
+  /** Any failure ends the connection, which rejects its other pending requests. */
   async function sendRequest(request: (activeClient: MqttClient) => Promise<unknown>): Promise<boolean> {
     const activeClient = client;
     if (!activeClient?.connected) return false;
@@ -66,6 +65,7 @@ export function createServerLink({ server, clock, logger, onCommand }: ServerLin
       return true;
     } catch (error) {
       logFailure(error);
+      activeClient.end(true);
       return false;
     } finally {
       clearTimeout(timer);
@@ -89,10 +89,6 @@ export function createServerLink({ server, clock, logger, onCommand }: ServerLin
     return newClient;
   }
 
-  function isConnected(): boolean {
-    return client?.connected === true;
-  }
-
   function closeLink(): void {
     isClosed = true;
     client?.end(true);
@@ -100,11 +96,10 @@ export function createServerLink({ server, clock, logger, onCommand }: ServerLin
   }
 
   return {
-    isConnected,
     close: closeLink,
     getTimeSinceAcknowledgementMs: () => clock.getUptimeMs() - acknowledgedAtMs,
     async connectIfDue() {
-      if (isClosed || isConnected() || clock.getUptimeMs() < nextAttemptAtMs) return false;
+      if (isClosed || client?.connected || clock.getUptimeMs() < nextAttemptAtMs) return false;
       nextAttemptAtMs = clock.getUptimeMs() + RECONNECT_INTERVAL_MS;
       try {
         client = await connectClient();

@@ -64,12 +64,16 @@ const sensorProfileSchema = z.strictObject({
 });
 export type SensorProfile = z.infer<typeof sensorProfileSchema>;
 
-export const profileSchema = z.discriminatedUnion('kind', [
-  driveProfileSchema.refine(({ control, running }) => control === undefined || running !== undefined, {
-    path: ['running'],
-    error: 'is required with control, to confirm a start',
-  }),
-  relayProfileSchema,
-  sensorProfileSchema,
-]);
+export const profileSchema = z.discriminatedUnion(
+  'kind',
+  [
+    driveProfileSchema.refine(({ control, running }) => control === undefined || running !== undefined, {
+      path: ['running'],
+      error: 'is required with control, to confirm a start',
+    }),
+    relayProfileSchema,
+    sensorProfileSchema,
+  ],
+  'must be drive, relay or sensor',
+);
 export type Profile = z.infer<typeof profileSchema>;

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@fanstead/domain/time';
 import { appendFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { createTemporaryDirectory } from '../testing/temporaryDirectory';
 import { openHistoryBuffer } from './historyBuffer';
 
@@ -11,7 +11,7 @@ function listReports(history) {
   return history.listSegments().flatMap((name) => history.readSegment(name).map(({ report }) => report));
 }
 
-test('keeps the newest 24 h of a longer outage', () => {
+it('keeps the newest 24 h of a longer outage', () => {
   const history = openHistoryBuffer(createTemporaryDirectory());
 
   for (let offsetMs = 0; offsetMs <= 26 * HOUR_MS; offsetMs += 5 * MINUTE_MS) {
@@ -22,7 +22,7 @@ test('keeps the newest 24 h of a longer outage', () => {
   expect([reports[0].ts, reports.at(-1).ts]).toEqual(['2026-07-01T02:00:00.000Z', '2026-07-02T02:00:00.000Z']);
 });
 
-test('keeps the readings before and after a line that a power cut left incomplete', () => {
+it('keeps the readings before and after a line that a power cut left incomplete', () => {
   const directory = createTemporaryDirectory();
   const history = openHistoryBuffer(directory);
   history.appendReport('sensor', { tempC: 20 }, START_MS);
@@ -34,7 +34,7 @@ test('keeps the readings before and after a line that a power cut left incomplet
   expect(listReports(reopenedHistory)).toMatchObject([{ tempC: 20 }, { tempC: 21 }]);
 });
 
-test('keeps a reading that is appended while the latest segment is being sent', () => {
+it('keeps a reading that is appended while the latest segment is being sent', () => {
   const history = openHistoryBuffer(createTemporaryDirectory());
   history.appendReport('sensor', { tempC: 20 }, START_MS);
   const [name] = history.listSegments();
