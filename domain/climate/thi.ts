@@ -1,6 +1,7 @@
 import type { Species } from '../schemas/barn';
 
-export type ThiLevel = 'none' | 'mild' | 'moderate' | 'severe' | 'emergency' | 'extreme';
+export const THI_LEVELS = ['none', 'mild', 'moderate', 'severe', 'emergency', 'extreme'] as const;
+export type ThiLevel = (typeof THI_LEVELS)[number];
 
 interface ThiBand {
   minThi: number;

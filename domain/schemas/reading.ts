@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './common';
+import { chartRangeSchema, idSchema, timestampSchema } from './common';
 
 /** One chart point: the averages of the interval that starts at `ts`. An interval without data has no point. */
 export const readingSchema = z.object({
@@ -11,3 +11,5 @@ export const readingSchema = z.object({
   humidityPct: z.number().nullable(),
 });
 export type Reading = z.infer<typeof readingSchema>;
+
+export const readingQuerySchema = z.object({ range: chartRangeSchema.default('24h') });

@@ -1,6 +1,8 @@
 import type { ServerContext } from '../context';
 import { createMailRetryJob } from '../mail/mailRetryJob';
 import type { PeriodicJob } from '../time/periodicJob';
+import { createAlarmJob } from './alarms/alarmJob';
+import { createWebhookJob } from './alarms/webhookJob';
 import { createCommandExpiryJob } from './commands/commandExpiryJob';
 import { createValveDeadlineJob } from './commands/valveDeadlineJob';
 import { createControlLoopJob } from './programs/controlLoopJob';
@@ -16,5 +18,7 @@ export function createFeatureJobs(context: ServerContext): PeriodicJob[] {
     createRetentionJob(context),
     createRollupJob(context),
     createMailRetryJob(context),
+    createAlarmJob(context),
+    createWebhookJob(context),
   ];
 }

@@ -1,9 +1,11 @@
 import type { ServerContext } from '../context';
 import type { HttpServer } from '../http/httpServer';
+import { registerAlarmRoutes } from './alarms/routes';
 import { registerAccountRoutes } from './auth/routes';
 import { registerBarnRoutes } from './barns/routes';
 import { registerCommandRoutes } from './commands/routes';
 import { registerControllerRoutes } from './controllers/routes';
+import { registerDashboardRoutes } from './dashboard/routes';
 import { registerDeviceRoutes } from './devices/routes';
 import { registerFloorRoutes } from './floors/routes';
 import { registerGroupRoutes } from './groups/routes';
@@ -20,4 +22,6 @@ export async function registerFeatureRoutes(app: HttpServer, context: ServerCont
   registerCommandRoutes(app, context);
   registerProgramRoutes(app, context);
   registerReadingRoutes(app, context);
+  registerDashboardRoutes(app, context);
+  registerAlarmRoutes(app, context);
 }

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { THI_LEVELS } from '../climate/thi';
+import { idSchema, optionalIdQuerySchema, timestampSchema } from './common';
+import { readingQuerySchema } from './reading';
+
+export const dashboardQuerySchema = readingQuerySchema.extend({ barnId: optionalIdQuerySchema });
+export type DashboardQuery = z.infer<typeof dashboardQuerySchema>;
+
+/** The figures that follow from the current device states. null means that no device provides the value. */
+const liveFiguresSchema = z.object({
+  averageTempC: z.number().nullable(),
+  averageHumidityPct: z.number().nullable(),
+  runningFanCount: z.int(),
+  totalFanCount: z.int(),
+  totalPowerKw: z.number().nullable(),
+  /** The THI of `thiBarnId`, the barn with the most heat stress, on the scale of its species. */
+  thi: z.number().nullable(),
+  thiLevel: z.enum(THI_LEVELS).nullable(),
+  thiBarnId: idSchema.nullable(),
+});
+export type LiveFigures = z.infer<typeof liveFiguresSchema>;
+
+/** The interval that starts at `ts`: the mean over sensors, the sum over fans and the mean over running fans. */
+const dashboardPointSchema = z.object({
+  ts: timestampSchema,
+  tempC: z.number().nullable(),
+  powerW: z.number().nullable(),
+  rpm: z.int().nullable(),
+});
+export type DashboardPoint = z.infer<typeof dashboardPointSchema>;
+
+export const dashboardSchema = liveFiguresSchema.extend({
+  energyTodayKwh: z.number().nullable(),
+  activeAlarmCount: z.int(),
+  series: z.array(dashboardPointSchema),
+});
+export type Dashboard = z.infer<typeof dashboardSchema>;
