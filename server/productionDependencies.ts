@@ -1,12 +1,14 @@
 import { pino } from 'pino';
+import type { DestinationStream } from 'pino';
 import type { Config } from './config';
 import type { ServerDependencies } from './context';
 import { createDatabase } from './database/connection';
 import { createSmtpTransport } from './mail/smtpTransport';
 import { systemClock } from './time/clock';
 
-export function createProductionDependencies(config: Config): ServerDependencies {
-  const logger = pino({ level: config.LOG_LEVEL });
+/** `logDestination` defaults to the standard output. */
+export function createProductionDependencies(config: Config, logDestination?: DestinationStream): ServerDependencies {
+  const logger = pino({ level: config.LOG_LEVEL }, logDestination);
   return {
     config,
     database: createDatabase(config.DATABASE_URL, logger),

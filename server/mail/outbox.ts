@@ -34,6 +34,9 @@ export interface MailOutbox {
   close(): Promise<void>;
 }
 
+/** What the server and the CLI both have for sending mail. */
+export type MailContext = ServerDependencies & { mailOutbox: MailOutbox };
+
 function dropMail({ database, logger }: ServerDependencies, mail: OutboxRow, reason: string): Promise<void> {
   logger.error({ recipient: mail.recipient }, `mail dropped: ${reason}`);
   return deleteMail(database, mail.id);

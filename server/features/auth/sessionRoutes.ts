@@ -1,7 +1,7 @@
 import { loginRequestSchema, refreshRequestSchema, sessionSchema } from '@fanstead/domain/schemas/auth';
-import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import type { HttpServer } from '../../http/httpServer';
+import { NO_CONTENT_RESPONSE } from '../../http/noContentResponse';
 import { getIpAddress, limitFailures } from './rateLimits';
 import type { RateLimits } from './rateLimits';
 import { refreshSession, signIn, signOut } from './sessionService';
@@ -42,7 +42,7 @@ export function registerSessionRoutes(app: HttpServer, context: ServerContext, r
       schema: {
         summary: 'End the session of a refresh token',
         body: refreshRequestSchema,
-        response: { 204: z.undefined() },
+        response: NO_CONTENT_RESPONSE,
       },
     },
     async ({ body }, reply) => {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { AccountTables } from './tables';
@@ -18,14 +19,13 @@ export function lockUser(transaction: Database, id: string): Promise<User> {
   return transaction.selectFrom('users').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirstOrThrow();
 }
 
-/** Returns undefined if a user with this e-mail address exists. */
-export function insertUser(database: Database, user: Insertable<UserTable>): Promise<User | undefined> {
-  return database
-    .insertInto('users')
-    .values(user)
-    .onConflict((conflict) => conflict.column('email').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+/** Serializes the transactions that create the user with this address if it does not exist. */
+export async function lockEmail(transaction: Database, email: string): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${email}, 0))`.execute(transaction);
+}
+
+export function insertUser(database: Database, user: Insertable<UserTable>): Promise<User> {
+  return database.insertInto('users').values(user).returningAll().executeTakeFirstOrThrow();
 }
 
 export function updateUser(database: Database, id: string, changes: Updateable<UserTable>): Promise<User> {

@@ -32,18 +32,13 @@ export async function findMembers(database: Database, companyId: string): Promis
   return members.sort((first, second) => compareNames(first.displayName, second.displayName));
 }
 
-/** An existing membership keeps its role. */
 export async function insertMembership(
   database: Database,
   companyId: string,
   userId: string,
   role: Role,
 ): Promise<void> {
-  await database
-    .insertInto('memberships')
-    .values({ companyId, userId, role })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await database.insertInto('memberships').values({ companyId, userId, role }).execute();
 }
 
 export async function updateMembership(
