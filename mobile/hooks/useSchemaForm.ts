@@ -1,6 +1,7 @@
 import { useFormik, type FormikProps, type FormikValues } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { translateError } from '@/i18n/translateError';
 import { validateWithSchema } from '@/utils/validation';
@@ -35,6 +36,8 @@ export function useSchemaForm<Values extends FormikValues, Request>({
       try {
         await (submission.current ??= onSubmit(schema.parse(toRequest(values))));
       } catch (error) {
+        // The keyboard would cover the error message.
+        Keyboard.dismiss();
         setStatus(translateError(t, error));
       } finally {
         submission.current = null;

@@ -12,6 +12,10 @@ export function useIsSignedIn(): boolean {
   return useAppSelector((state) => state.session.user !== null);
 }
 
+export function useSignedInEmail(): string | null {
+  return useAppSelector((state) => state.session.user?.email ?? null);
+}
+
 export function useUser(): UserProfile {
   const user = useAppSelector((state) => state.session.user);
   if (user === null) throw new Error('useUser requires a signed-in user');

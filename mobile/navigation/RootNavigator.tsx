@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { LinkHandler } from '@/components/auth/LinkHandler';
 import { useIsRtl } from '@/hooks/useIsRtl';
 import { useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/store';
@@ -35,14 +36,16 @@ function selectAvailableScreens({ session, settings }: RootState): ScreenMap<Sta
 export function RootNavigator(): ReactElement {
   const screens = useAppSelector(selectAvailableScreens);
   const isRtl = useIsRtl();
+  const [isReady, setIsReady] = useState(false);
 
   return (
-    <NavigationContainer theme={navigationTheme} direction={isRtl ? 'rtl' : 'ltr'}>
+    <NavigationContainer onReady={() => setIsReady(true)} theme={navigationTheme} direction={isRtl ? 'rtl' : 'ltr'}>
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}
       </Stack.Navigator>
+      {isReady && <LinkHandler />}
     </NavigationContainer>
   );
 }

@@ -1,4 +1,3 @@
-import { languageSchema } from '@fanstead/domain/schemas/common';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,9 +6,7 @@ import { Chip } from '@/components/common/Chip';
 import { PickerDialog } from '@/components/common/PickerDialog';
 import { Logo } from '@/components/illustrations/Logo';
 import { useSettings } from '@/hooks/useSettings';
-import { LANGUAGE_NAMES } from '@/i18n/languages';
-
-const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '@/i18n/languages';
 
 export function SignInHeader(): ReactElement {
   const { t } = useTranslation();

@@ -2,43 +2,39 @@ import { loginRequestSchema } from '@fanstead/domain/schemas/auth';
 import { FormikProvider } from 'formik';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View, type TextInput } from 'react-native';
-import { AppText } from '@/components/common/AppText';
+import { View, type TextInput } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { FormPasswordField, FormTextField } from '@/components/common/formFields';
+import { FormPasswordField } from '@/components/common/formFields';
 import { FormScreen } from '@/components/common/FormScreen';
-import { Notice } from '@/components/common/Notice';
+import { SubmitButton } from '@/components/common/SubmitButton';
 import { FarmIllustration } from '@/components/illustrations/FarmIllustration';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSession } from '@/hooks/useSession';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/types';
+import { createNextFieldProps, EmailField } from './accountFields';
+import { FormIntroduction } from './FormIntroduction';
 import { ServerAddressDialog } from './ServerAddressDialog';
 import { SignInHeader } from './SignInHeader';
-
-/** In a shorter window, the introduction shrinks to keep the sign-in button in view. */
-const FULL_LAYOUT_MIN_HEIGHT = 760;
-const COMPACT_ILLUSTRATION_SIZE = 120;
+import { useIsShortWindow } from './useIsShortWindow';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { signIn } = useSession();
   const { serverUrl } = useSettings();
-  const isShortWindow = useWindowDimensions().height < FULL_LAYOUT_MIN_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const passwordInput = useRef<TextInput>(null);
   const [isEditingServer, setIsEditingServer] = useState(false);
   const form = useSchemaForm({
     initialValues: { email: '', password: '' },
     schema: loginRequestSchema,
     onSubmit: async (credentials) => {
-      // The keyboard would cover the error message.
-      Keyboard.dismiss();
       if (serverUrl === null) setIsEditingServer(true);
       else await signIn(credentials);
     },
   });
 
-  // The invitation and password reset screens return here with the account's address.
+  // The invitation screen returns here with the account's address.
   const { setFieldValue } = form;
   useEffect(() => {
     if (route.params?.email) void setFieldValue('email', route.params.email);
@@ -57,29 +53,13 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         />
       }
     >
-      <View className="items-center gap-1">
-        <FarmIllustration size={isShortWindow ? COMPACT_ILLUSTRATION_SIZE : undefined} />
-        <AppText role="heading" variant="title" centered className="mt-2">
-          {t('signIn.title')}
-        </AppText>
-        {!isShortWindow && (
-          <AppText color="muted" centered>
-            {t('signIn.subtitle')}
-          </AppText>
-        )}
-      </View>
+      <FormIntroduction
+        illustration={FarmIllustration}
+        title={t('signIn.title')}
+        message={isShortWindow ? undefined : t('signIn.subtitle')}
+      />
       <FormikProvider value={form}>
-        <FormTextField
-          name="email"
-          label={t('signIn.email')}
-          inputMode="email"
-          autoComplete="username"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => passwordInput.current?.focus()}
-        />
+        <EmailField autoComplete="username" {...createNextFieldProps(passwordInput)} />
         <View>
           <FormPasswordField
             ref={passwordInput}
@@ -95,9 +75,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
             onPress={() => navigation.navigate('RequestReset', { email: form.values.email })}
           />
         </View>
+        <SubmitButton label={t('signIn.submit')} variant="gradient" />
       </FormikProvider>
-      {!!form.status && <Notice tone="danger" message={form.status} />}
-      <Button label={t('signIn.submit')} variant="gradient" loading={form.isSubmitting} onPress={form.submitForm} />
       <Button
         label={t('signIn.haveInvitation')}
         variant="outline"

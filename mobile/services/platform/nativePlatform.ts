@@ -16,6 +16,8 @@ import type { HapticKind, PlatformServices, Unsubscribe } from './platformServic
 // A token refresh that finishes after the phone was locked must still be stored. Backups get no tokens.
 const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+const RELOAD_MARKER_KEY = 'reloadRequested';
+
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   selection: () => Haptics.selectionAsync(),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
@@ -35,8 +37,20 @@ function subscribeToForeground(listener: () => void): Unsubscribe {
   return () => subscription.remove();
 }
 
+async function reloadApp(): Promise<void> {
+  await AsyncStorage.setItem(RELOAD_MARKER_KEY, 'true');
+  await reloadAppAsync();
+}
+
+/** `getInitialURL` returns the launch link again after `reloadApp`, when it has already been handled. */
+async function getLaunchLink(): Promise<string | null> {
+  const wasReloaded = (await AsyncStorage.getItem(RELOAD_MARKER_KEY)) !== null;
+  await AsyncStorage.removeItem(RELOAD_MARKER_KEY);
+  return wasReloaded ? null : Linking.getInitialURL();
+}
+
 function subscribeToLinks(listener: (url: string) => void): Unsubscribe {
-  void Linking.getInitialURL().then((url) => {
+  void getLaunchLink().then((url) => {
     if (url !== null) listener(url);
   });
   const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
@@ -59,7 +73,7 @@ export function createNativePlatform(): PlatformServices {
     getDeviceLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
     isRtl: () => I18nManager.isRTL,
     setRtl,
-    reloadApp: () => reloadAppAsync(),
+    reloadApp,
     // `isConnected` is null while the state is unknown.
     subscribeToNetwork: (listener) => addNetworkListener(({ isConnected }) => listener(isConnected !== false)),
     subscribeToForeground,

@@ -1,0 +1,38 @@
+import { FormikProvider, type FormikProps } from 'formik';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOnline } from '@/hooks/useConnection';
+import { DeleteButton, type Deletion } from './DeleteButton';
+import { DiscardGuard } from './DiscardGuard';
+import { ScrollContent } from './ScrollContent';
+import { SubmitButton } from './SubmitButton';
+
+interface RecordFormProps<Values> {
+  /** From `useSchemaForm`. */
+  form: FormikProps<Values>;
+  /** Defaults to "Save". */
+  submitLabel?: string;
+  /** Absent for a new record. */
+  deletion?: Deletion;
+  children: ReactNode;
+}
+
+/** The content of a `Screen` that creates or edits a record: its fields, the failure of a save, and the buttons. */
+export function RecordForm<Values>({ form, submitLabel, deletion, children }: RecordFormProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [isDeleting, setIsDeleting] = useState(false);
+  return (
+    <FormikProvider value={form}>
+      <ScrollContent>
+        {children}
+        <View className="mt-auto gap-3 pt-4">
+          <SubmitButton label={submitLabel ?? t('common.save')} disabled={!isOnline} />
+          {deletion && <DeleteButton {...deletion} isDialogOpen={isDeleting} onDialogToggle={setIsDeleting} />}
+        </View>
+      </ScrollContent>
+      <DiscardGuard enabled={form.dirty && !form.isSubmitting && !isDeleting} />
+    </FormikProvider>
+  );
+}

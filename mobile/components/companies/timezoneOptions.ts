@@ -1,0 +1,9 @@
+import moment from 'moment-timezone';
+import type { Option } from '@/components/common/option';
+
+/** Returns the zones that countries use, without historical aliases, plus UTC and `currentTimezone`. */
+export function createTimezoneOptions(currentTimezone: string): Option<string>[] {
+  const countryTimezones = moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country));
+  const timezones = new Set([currentTimezone, ...countryTimezones.sort(), 'UTC']);
+  return [...timezones].map((value) => ({ value, label: value.replaceAll('_', ' ') }));
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { useChangeAlarmMail } from '@/hooks/useCompany';
+import { useIsOnline } from '@/hooks/useConnection';
+import { usePermission } from '@/hooks/usePermission';
+import { useActiveMembership } from '@/hooks/useSession';
+
+/** Renders nothing for a viewer, who receives no alarm mail. */
+export function AlarmMailSwitch(): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const canReceiveMail = usePermission('control');
+  const { alarmMailEnabled } = useActiveMembership();
+  const { mutate: changeAlarmMail, isPending } = useChangeAlarmMail();
+  if (!canReceiveMail) return null;
+  return (
+    <SwitchRow
+      label={t('profile.alarmMail')}
+      description={t('profile.alarmMailHint')}
+      value={alarmMailEnabled}
+      pending={isPending}
+      disabled={!isOnline}
+      onChange={changeAlarmMail}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { CompanyRequest } from '@fanstead/domain/schemas/company';
+import { SECOND_MS } from '@fanstead/domain/time';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { changeAlarmMail, updateCompany } from '@/services/companyApi';
+import { useApi } from './useApi';
+import { useSession } from './useSession';
+
+const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
+
+/** Keeps the result of `useMemberships` current. The socket sends no alarms of the user's other companies. */
+export function useMembershipPolling(): UseQueryResult<null> {
+  const { refreshMemberships } = useSession();
+  return useQuery({
+    queryKey: ['memberships'],
+    queryFn: () => refreshMemberships().then(() => null),
+    refetchOnMount: 'always',
+    refetchInterval: REFRESH_INTERVAL_MS,
+  });
+}
+
+export function useUpdateCompany(): UseMutationResult<void, Error, CompanyRequest> {
+  const api = useApi();
+  const { refreshMemberships } = useSession();
+  return useMutation({
+    mutationFn: (request) => updateCompany(api, request).then(refreshMemberships),
+    // The timezone defines the day of the dashboard's energy figure.
+    meta: { invalidates: ['dashboard'], showsErrorInline: true },
+  });
+}
+
+export function useChangeAlarmMail(): UseMutationResult<void, Error, boolean> {
+  const api = useApi();
+  const { refreshMemberships } = useSession();
+  return useMutation({ mutationFn: (isEnabled) => changeAlarmMail(api, isEnabled).then(refreshMemberships) });
+}
