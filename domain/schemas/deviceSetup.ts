@@ -33,7 +33,11 @@ export const bulkDeviceRequestSchema = z.object({
   devices: z.array(deviceRequestSchema).min(1).max(MAX_BULK_DEVICE_COUNT),
 });
 
-const devicePositionSchema = z.object({ deviceId: idSchema, posX: coordinateSchema, posY: coordinateSchema });
+/** null coordinates remove the device from the plan. */
+const devicePositionSchema = z.union([
+  z.object({ deviceId: idSchema, posX: coordinateSchema, posY: coordinateSchema }),
+  z.object({ deviceId: idSchema, posX: z.null(), posY: z.null() }),
+]);
 export type DevicePosition = z.infer<typeof devicePositionSchema>;
 
 export const positionsRequestSchema = z.object({

@@ -1,6 +1,7 @@
 import type { Collection } from '@fanstead/domain/schemas/events';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
+import { lockCompany } from './companies/repository';
 
 /**
  * Runs `change` in a transaction and, after the commit, announces that `collections` changed. The lock on
@@ -13,7 +14,7 @@ export async function changeRecords<T>(
   change: (transaction: Database) => Promise<T>,
 ): Promise<T> {
   const result = await database.transaction().execute(async (transaction) => {
-    await transaction.selectFrom('companies').select('id').where('id', '=', companyId).forNoKeyUpdate().execute();
+    await lockCompany(transaction, companyId);
     return change(transaction);
   });
   if (collections.includes('devices')) deviceCache.invalidateCompany(companyId);

@@ -9,6 +9,7 @@ import type { ServerContext } from '../../context';
 import { changeRecords } from '../changeRecords';
 import { findDeviceSnapshots } from '../devices/snapshotRepository';
 import { findFloors, insertFloorRow } from '../floors/repository';
+import { assertUnusedByActiveProgram } from '../programs/activeProgramGuards';
 import { deleteBarnRow, findBarnRows, getBarnRow, insertBarnRow, updateBarnRow } from './repository';
 import type { BarnRow } from './repository';
 
@@ -81,6 +82,7 @@ export async function updateBarn(
 export function deleteBarn(context: ServerContext, companyId: string, barnId: string): Promise<void> {
   return changeRecords(context, companyId, ['barns', 'programs'], async (transaction) => {
     const barn = await getBarnRow(transaction, companyId, barnId);
+    await assertUnusedByActiveProgram(transaction, companyId, barn.id);
     const count = (await findDeviceSnapshots(transaction, companyId, { barnId })).length;
     if (count > 0) throw new DomainError('barnNotEmpty', `barn ${barnId} still has ${count} devices`, { count });
     await deleteBarnRow(transaction, companyId, barn.id);

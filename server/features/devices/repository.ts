@@ -52,7 +52,8 @@ export async function updateDevicePositions(
   positions: DevicePosition[],
 ): Promise<void> {
   await sql`
-    UPDATE devices SET floor_id = ${floorId}, pos_x = "posX", pos_y = "posY"
+    UPDATE devices
+    SET floor_id = CASE WHEN "posX" IS NOT NULL THEN ${floorId}::uuid END, pos_x = "posX", pos_y = "posY"
     FROM json_to_recordset(${JSON.stringify(positions)}) AS positions ("deviceId" uuid, "posX" float8, "posY" float8)
     WHERE company_id = ${companyId} AND id = "deviceId"
   `.execute(database);

@@ -11,6 +11,7 @@ import type { Database } from '../../database/connection';
 import { changeRecords } from '../changeRecords';
 import { findFloors } from '../floors/repository';
 import { removeFanFromGroups } from '../groups/repository';
+import { assertUnusedByActiveProgram } from '../programs/activeProgramGuards';
 import { deleteDiscoveredDevices, findDiscoveredDevices } from './discoveredDeviceRepository';
 import { createEmptyPlacement, resolvePlacement } from './placement';
 import {
@@ -84,6 +85,7 @@ export async function createDevices(
 
 /** Prepares the deletion of a device or its move to another barn. */
 async function detachFromBarn(transaction: Database, companyId: string, deviceId: string): Promise<void> {
+  await assertUnusedByActiveProgram(transaction, companyId, deviceId);
   await removeFanFromGroups(transaction, companyId, deviceId);
 }
 

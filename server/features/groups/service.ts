@@ -7,6 +7,7 @@ import type { Caller } from '../auth/caller';
 import { getBarnRow } from '../barns/repository';
 import { changeRecords } from '../changeRecords';
 import { assertDevicesInBarn } from '../devices/deviceReferences';
+import { assertUnusedByActiveProgram, updateActiveGroupTargets } from '../programs/activeProgramGuards';
 import { deleteGroupRow, getGroup, upsertGroup } from './repository';
 
 async function saveGroup(transaction: Database, group: FanGroup): Promise<FanGroup> {
@@ -32,6 +33,7 @@ export function updateGroup(
   return changeRecords(context, companyId, ['groups', 'programs', 'devices'], async (transaction) => {
     const stored = await getGroup(transaction, companyId, id);
     const updated = await saveGroup(transaction, { ...stored, ...update });
+    await updateActiveGroupTargets(transaction, companyId, id);
     return updated;
   });
 }
@@ -39,6 +41,7 @@ export function updateGroup(
 export function deleteGroup(context: ServerContext, companyId: string, id: string): Promise<void> {
   return changeRecords(context, companyId, ['groups', 'programs'], async (transaction) => {
     const group = await getGroup(transaction, companyId, id);
+    await assertUnusedByActiveProgram(transaction, companyId, group.id);
     await deleteGroupRow(transaction, companyId, group.id);
   });
 }
