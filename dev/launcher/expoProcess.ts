@@ -3,15 +3,15 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { setTimeout } from 'node:timers/promises';
 import { LOOPBACK_HOST } from './ports';
 import { UsageError, type ServiceStack } from './runCommand';
+import { waitUntil } from './waitUntil';
 
-const EXPO_CLI_PATH = createRequire(__filename).resolve('expo/bin/cli');
-const STATUS_POLL_INTERVAL_MS = 200;
+export const EXPO_CLI_PATH = createRequire(__filename).resolve('expo/bin/cli');
+export const OFFLINE_EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_TELEMETRY: '1' };
 
 const PROJECTS = {
-  expo: { directory: '../../mobile', options: ['--lan'] },
+  expo: { directory: '../../mobile', options: ['--go'] },
   preview: { directory: '../preview', options: ['--web'] },
 };
 
@@ -37,29 +37,31 @@ export async function startExpo(services: ServiceStack, options: ExpoOptions): P
       ...process.env,
       NODE_ENV: 'development',
       BROWSER: 'none',
-      EXPO_OFFLINE: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_NO_TELEMETRY: '1',
+      ...OFFLINE_EXPO_ENVIRONMENT,
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_PUBLIC_SERVER_URL: serverUrl,
+      REACT_NATIVE_PACKAGER_HOSTNAME: new URL(serverUrl).hostname,
     },
     stdio: ['ignore', 'pipe', 'pipe'],
-    // A process group of its own lets `stop` reach Metro's workers and the Tailwind watcher.
-    detached: true,
   });
   const isRunning = (): boolean => child.exitCode === null && child.signalCode === null;
   services.add({
     async stop() {
-      if (child.pid === undefined || !isRunning()) return;
-      process.kill(-child.pid);
-      await once(child, 'exit');
+      if (isRunning() && child.kill()) await once(child, 'exit');
     },
   });
-  createInterface(child.stdout).on('line', (line) => line.trim() && onOutputLine?.(`[${project}] ${line}`));
-  createInterface(child.stderr).on('line', (line) => console.error(`[${project}] ${line}`));
 
-  while (!(await isMetroReady(port))) {
-    if (!isRunning()) throw new UsageError(`expo start (${project}) exited with code ${child.exitCode}`);
-    await setTimeout(STATUS_POLL_INTERVAL_MS);
+  // The output of a successful start only repeats the settings above.
+  const startupLines: string[] = [];
+  let handleLine = (line: string): void => void startupLines.push(line);
+  for (const stream of [child.stdout, child.stderr]) {
+    createInterface(stream).on('line', (line) => handleLine(`[${project}] ${line}`));
   }
+  child.on('exit', (code) => code && handleLine(`[${project}] expo start exited with code ${code}`));
+
+  await waitUntil(`Metro on port ${port}`, () => {
+    if (!isRunning()) throw new UsageError(startupLines.join('\n'));
+    return isMetroReady(port);
+  });
+  handleLine = (line) => onOutputLine?.(line);
 }

@@ -37,12 +37,17 @@ export function findFreePort(): Promise<number> {
   return probePort(0);
 }
 
-/** Returns the configured port, or throws a `UsageError` when it is invalid or cannot be bound. */
-export async function requireFreePort(variable: PortVariable): Promise<number> {
-  const { data: port } = portSchema.safeParse(process.env[variable] ?? DEFAULT_PORTS[variable]);
+export function getConfiguredPort(variable: PortVariable): number {
+  const { data: port } = portSchema.safeParse(process.env[variable] || DEFAULT_PORTS[variable]);
   if (port === undefined) {
     throw new UsageError(`${variable} must be an integer in the range 1..65535, received "${process.env[variable]}"`);
   }
+  return port;
+}
+
+/** Returns the configured port, or throws a `UsageError` when it cannot be bound. */
+export async function requireFreePort(variable: PortVariable): Promise<number> {
+  const port = getConfiguredPort(variable);
   return probePort(port).catch(({ code }: NodeJS.ErrnoException) => {
     const cause = code === 'EADDRINUSE' ? 'is in use by another program' : `cannot be opened (${code})`;
     throw new UsageError(`Port ${port} ${cause}. Set ${variable} to a free port.`);

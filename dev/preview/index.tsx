@@ -3,7 +3,7 @@ import { App } from '@fanstead/mobile/App';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { applyStoredDirection, browserPlatform } from './browserPlatform';
-import './phoneFrame.css';
+import './preview.css';
 
 function PreviewApp(): ReactElement {
   return <App platform={browserPlatform} />;

@@ -13,9 +13,7 @@ export interface ControllerCredentials {
   password: string;
 }
 
-export interface SimulatedController {
-  /** Resolves when the server has acknowledged every report, which it does after the commit. */
-  publishReports(reports: DeviceReport[]): Promise<void>;
+interface SimulatedController {
   stop(): Promise<void>;
 }
 
@@ -54,7 +52,6 @@ export async function startSimulatedController(
   }, STEP_INTERVAL_MS);
 
   return {
-    publishReports,
     async stop() {
       clearInterval(stepTimer);
       await client.endAsync(true);

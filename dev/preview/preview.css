@@ -11,3 +11,14 @@
     transform: translateZ(0);
   }
 }
+
+/* React Native mirrors `textAlign: 'left'` in a right-to-left layout. */
+html[dir='rtl'] .text-left {
+  text-align: right;
+}
+
+/* The app draws its own focus border. */
+input,
+textarea {
+  outline: none;
+}
