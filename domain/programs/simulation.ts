@@ -12,8 +12,8 @@ import { CONTROL_INTERVAL_MS, evaluateProgram } from './evaluateProgram';
 import { INITIAL_PROGRAM_MEMORY } from './fanSpeed';
 import type { PlannedCommand, ProgramDevices } from './programDevices';
 
-// A real valve opens a moment after the cycle, so it is still open in the cycle in which its run time ends.
-const VALVE_LATENCY_MS = SECOND_MS;
+// A real device reacts a moment after the cycle, so a valve is still open in the cycle in which its run time ends.
+const DEVICE_LATENCY_MS = SECOND_MS;
 
 export interface SimulationInput extends Pick<ProgramDevices, 'fans' | 'valves'> {
   timezone: string;
@@ -41,10 +41,14 @@ function resetDevice(device: DeviceSnapshot): DeviceSnapshot {
 }
 
 function applyCommand({ device, request }: PlannedCommand, timeMs: number): DeviceSnapshot {
-  if (request.action === 'off') return applySimulatedReport({ ...device, startedBy: null }, { on: false }, timeMs);
+  const appliedAtMs = timeMs + DEVICE_LATENCY_MS;
+  if (request.action === 'off') {
+    const valveCloseAt = device.valveCloseAt && formatTimestamp(appliedAtMs);
+    return applySimulatedReport({ ...device, startedBy: null, valveCloseAt }, { on: false }, appliedAtMs);
+  }
   const speedPct = request.action === 'setSpeed' ? request.value : null;
   const valveCloseAt = request.action === 'sprinklerRun' ? formatTimestamp(timeMs + request.value * MINUTE_MS) : null;
-  return applySimulatedReport({ ...device, startedBy: 'program', valveCloseAt }, { on: true, speedPct }, timeMs);
+  return applySimulatedReport({ ...device, startedBy: 'program', valveCloseAt }, { on: true, speedPct }, appliedAtMs);
 }
 
 function applyCommands(devices: DeviceSnapshot[], commands: PlannedCommand[], timeMs: number): DeviceSnapshot[] {
@@ -57,7 +61,7 @@ function applyCommands(devices: DeviceSnapshot[], commands: PlannedCommand[], ti
 
 function closeFinishedValve(valve: DeviceSnapshot, timeMs: number): DeviceSnapshot {
   if (!valve.reported?.on || valve.valveCloseAt === null) return valve;
-  const closedAtMs = Date.parse(valve.valveCloseAt) + VALVE_LATENCY_MS;
+  const closedAtMs = Date.parse(valve.valveCloseAt) + DEVICE_LATENCY_MS;
   return closedAtMs <= timeMs ? applySimulatedReport(valve, { on: false }, closedAtMs) : valve;
 }
 

@@ -46,8 +46,10 @@ function selectNextValve(valves: DeviceSnapshot[], cooldownMin: number, nowMs: n
     .sort((first, second) => getRunDeadlineMs(first) - getRunDeadlineMs(second))[0];
 }
 
-/** Tells whether a program may have opened the valve and can close it. A person's run is left alone. */
+/** Tells whether a program's run may be in progress. A person's run is left alone. */
 export function isOpenedByProgram(valve: DeviceSnapshot, nowMs: number): boolean {
+  // `requiresValveStop` covers a valve that is open after its deadline.
+  if (getRunDeadlineMs(valve) <= nowMs) return false;
   const isProgramRun = isStartedByProgram(valve) || valve.timedOutCommand?.source === 'program';
   return isProgramRun && isPossiblyOpen(valve, nowMs) && isAvailableToProgram(valve, nowMs);
 }

@@ -1,16 +1,11 @@
 import { CONTROL_INTERVAL_MS } from '@fanstead/domain/programs/evaluateProgram';
 import { SECOND_MS } from '@fanstead/domain/time';
 import type { ServerContext } from '../../context';
+import { sendHttpRequest } from '../../http/sendHttpRequest';
 import type { PeriodicJob } from '../../time/periodicJob';
 import { runControlCycle } from './controlCycle';
 
 const HEARTBEAT_TIMEOUT_MS = 10 * SECOND_MS;
-
-async function sendHeartbeat(url: string): Promise<void> {
-  const response = await fetch(url, { signal: AbortSignal.timeout(HEARTBEAT_TIMEOUT_MS) });
-  await response.body?.cancel();
-  if (!response.ok) throw new Error(`HTTP status ${response.status}`);
-}
 
 export function createControlLoopJob(context: ServerContext): PeriodicJob {
   const { config, logger } = context;
@@ -22,7 +17,7 @@ export function createControlLoopJob(context: ServerContext): PeriodicJob {
       const { failureCount } = await runControlCycle(context);
       if (failureCount > 0 || config.HEARTBEAT_URL === undefined) return;
       // Not awaited: a slow monitor must not delay the next cycle.
-      sendHeartbeat(config.HEARTBEAT_URL).catch((error) =>
+      sendHttpRequest(config.HEARTBEAT_URL, { method: 'GET', timeoutMs: HEARTBEAT_TIMEOUT_MS }).catch((error) =>
         logger.warn({ err: error }, 'request to HEARTBEAT_URL failed'),
       );
     },

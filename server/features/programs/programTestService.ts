@@ -5,10 +5,11 @@ import type { Program } from '@fanstead/domain/schemas/program';
 import type { ProgramTestRequest, ProgramTestResult } from '@fanstead/domain/schemas/programTest';
 import type { ServerContext } from '../../context';
 import { changeRecords } from '../changeRecords';
+import { getCompany } from '../companies/repository';
 import { sumDeviceEnergyKwh } from '../rollups/historyRepository';
 import { findTestReadings } from './readingRepository';
 import { loadReferences } from './references';
-import { getCompanyTimezone, getProgram, saveTestState } from './repository';
+import { getProgram, saveTestState } from './repository';
 
 async function calculateTestResult(
   { database, clock }: ServerContext,
@@ -19,7 +20,7 @@ async function calculateTestResult(
   const nowMs = clock.getTimeMs();
   const references = await loadReferences(database, companyId, program);
   const readings = await findTestReadings(database, program, nowMs);
-  const timezone = await getCompanyTimezone(database, companyId);
+  const { timezone } = await getCompany(database, companyId);
   const result = runProgramTest(program, request, { references, readings, timezone, nowMs });
   if (result.history === null) return result;
 

@@ -15,10 +15,10 @@ export async function findTestReadings(
   const { rows } = await sql<TemperatureReading>`
     SELECT DISTINCT ON (device_id, cycle_age) device_id, time_ms, temp_c
     FROM readings,
-      LATERAL (SELECT (extract(epoch FROM ts) * 1000)::bigint AS time_ms) AS reading_time,
+      LATERAL (SELECT floor(extract(epoch FROM ts) * 1000)::bigint AS time_ms) AS reading_time,
       LATERAL (SELECT (${nowMs} - time_ms) / ${CONTROL_INTERVAL_MS} AS cycle_age) AS reading_cycle
     WHERE company_id = ${companyId} AND device_id = ANY(${sensorIds}) AND temp_c IS NOT NULL
-      AND ts BETWEEN ${formatTimestamp(nowMs - TEST_HISTORY_MS)} AND ${formatTimestamp(nowMs)}
+      AND ts >= ${formatTimestamp(nowMs - TEST_HISTORY_MS)} AND time_ms <= ${nowMs}
     ORDER BY device_id, cycle_age DESC, ts DESC
   `.execute(database);
   return rows;

@@ -111,12 +111,3 @@ export async function saveDecisions(
   `.execute(database);
   return new Set(rows.map(({ id }) => id));
 }
-
-export async function getCompanyTimezone(database: Database, companyId: string): Promise<string> {
-  const company = await database
-    .selectFrom('companies')
-    .select('timezone')
-    .where('id', '=', companyId)
-    .executeTakeFirstOrThrow();
-  return company.timezone;
-}
