@@ -9,7 +9,7 @@ import { formatTimestamp, MINUTE_MS, SECOND_MS } from '../time';
 import { isStopCommand } from './commandMessage';
 
 export const COMMAND_TIMEOUT_MS = 10 * SECOND_MS;
-const OVERRIDE_DURATION_MS = 30 * MINUTE_MS;
+export const OVERRIDE_DURATION_MS = 30 * MINUTE_MS;
 
 // A matching state that appears later than this has another cause, such as a power cut.
 const LATE_APPLICATION_WINDOW_MS = 5 * MINUTE_MS;

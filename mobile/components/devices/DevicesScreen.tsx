@@ -5,6 +5,7 @@ import { AddButton } from '@/components/common/AddButton';
 import { QueryState } from '@/components/common/QueryState';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { FanGroupList } from '@/components/groups/FanGroupList';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useDevices } from '@/hooks/useDevices';
 import { usePermission } from '@/hooks/usePermission';
@@ -31,7 +32,9 @@ export function DevicesScreen({ route, navigation }: TabScreenProps<'Devices'>):
           onChange={(selectedSegment) => navigation.setParams({ segment: selectedSegment })}
         />
       </View>
-      {segment === 'groups' ? null : (
+      {segment === 'groups' ? (
+        <FanGroupList />
+      ) : (
         <>
           <QueryState query={devicesQuery}>
             {(devices) => (

@@ -1,0 +1,27 @@
+import type { DeviceType } from '@fanstead/domain/schemas/device';
+import { useField } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FormNumberField, FormTextField } from '@/components/common/formFields';
+import { findNextNumber } from './bulkDevices';
+
+export function NamingFields({ type, existingNames }: { type: DeviceType; existingNames: string[] }): ReactElement {
+  const { t } = useTranslation();
+  const [{ name, value: prefix }] = useField<string>(`namings.${type}.prefix`);
+  return (
+    <View className="flex-row gap-3">
+      <View className="flex-1">
+        <FormTextField name={name} label={t(`deviceSetup.namePrefix.${type}`)} />
+      </View>
+      <View className="w-28">
+        <FormNumberField
+          integer
+          name={`namings.${type}.firstNumber`}
+          label={t('deviceSetup.firstNumber')}
+          placeholder={String(findNextNumber(prefix, existingNames))}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { ApiClient } from '@/services/apiClient';
+import type { QueryName } from '@/services/query/queryClient';
+import { useApi } from './useApi';
+
+/** A mutation that refetches the queries in `invalidates` and whose error the caller shows inline. */
+export function useApiMutation<Result, Variables = void>(
+  invalidates: QueryName[],
+  sendRequest: (api: ApiClient, variables: Variables) => Promise<Result>,
+): UseMutationResult<Result, Error, Variables> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (variables) => sendRequest(api, variables),
+    meta: { invalidates, showsErrorInline: true },
+  });
+}
