@@ -9,16 +9,16 @@ interface ThiBand {
 }
 
 const CATTLE_BANDS: ThiBand[] = [
-  { minThi: 90, level: 'emergency' },
-  { minThi: 80, level: 'severe' },
-  { minThi: 72, level: 'moderate' },
   { minThi: 68, level: 'mild' },
+  { minThi: 72, level: 'moderate' },
+  { minThi: 80, level: 'severe' },
+  { minThi: 90, level: 'emergency' },
 ];
 
 const SHEEP_BANDS: ThiBand[] = [
-  { minThi: 25.6, level: 'extreme' },
-  { minThi: 23.3, level: 'severe' },
   { minThi: 22.2, level: 'moderate' },
+  { minThi: 23.3, level: 'severe' },
+  { minThi: 25.6, level: 'extreme' },
 ];
 
 /** Temperature-humidity index: Marai 2007 (a °C scale) for sheep, NRC 1971 (a °F scale) otherwise. */
@@ -27,9 +27,13 @@ export function calculateThi(species: Species, tempC: number, humidityPct: numbe
   return 1.8 * tempC + 32 - (0.55 - 0.0055 * humidityPct) * (1.8 * tempC - 26);
 }
 
+/** Returns the heat stress levels of a species in ascending order. */
+export function getThiBands(species: Species): readonly ThiBand[] {
+  return species === 'sheep' ? SHEEP_BANDS : CATTLE_BANDS;
+}
+
 export function getThiLevel(species: Species, thi: number): ThiLevel {
-  const bands = species === 'sheep' ? SHEEP_BANDS : CATTLE_BANDS;
-  return bands.find((band) => thi >= band.minThi)?.level ?? 'none';
+  return getThiBands(species).findLast((band) => thi >= band.minThi)?.level ?? 'none';
 }
 
 export function getDefaultThiThreshold(species: Species): number {

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { barnUpdateSchema, getThiThresholdRange } from './barn';
+import type { BarnUpdate, Species } from './barn';
 import { idSchema, optionalIdQuerySchema, pageQuerySchema, timestampSchema } from './common';
 
 export const alarmKindSchema = z.enum([
@@ -46,8 +48,8 @@ export const alarmSchema = z.object({
 });
 export type Alarm = z.infer<typeof alarmSchema>;
 
-/** `active`: not cleared. `unresolved`: not cleared or not acknowledged. `resolved`: cleared and acknowledged. */
-const alarmStatusSchema = z.enum(['active', 'unresolved', 'resolved']);
+/** An alarm is `active` until it clears, and `resolved` once it is also acknowledged. */
+export const alarmStatusSchema = z.enum(['active', 'clearedUnacknowledged', 'resolved']);
 export type AlarmStatus = z.infer<typeof alarmStatusSchema>;
 
 export const alarmQuerySchema = pageQuerySchema.extend({
@@ -57,13 +59,16 @@ export const alarmQuerySchema = pageQuerySchema.extend({
 });
 export type AlarmQuery = z.infer<typeof alarmQuerySchema>;
 
-export const alarmCountSchema = z.object({ activeAlarmCount: z.int() });
-export type AlarmCount = z.infer<typeof alarmCountSchema>;
-
 export const MAX_ALARMS_PER_ACKNOWLEDGEMENT = 500;
 export const acknowledgementRequestSchema = z.object({
   alarmIds: z.array(idSchema).min(1).max(MAX_ALARMS_PER_ACKNOWLEDGEMENT),
 });
+
+/** The barn update with the THI range of `species`, which the server checks against the stored barn. */
+export function createAlarmThresholdsSchema(species: Species): z.ZodType<BarnUpdate> {
+  const { min, max } = getThiThresholdRange(species);
+  return barnUpdateSchema.extend({ thiThreshold: z.number().min(min).max(max).nullable() });
+}
 
 export const testAlarmResultSchema = z.object({ recipientCount: z.int(), hasWebhook: z.boolean() });
 export type TestAlarmResult = z.infer<typeof testAlarmResultSchema>;

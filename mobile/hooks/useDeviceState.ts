@@ -8,7 +8,7 @@ import { useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/store';
 
 /** While the phone is disconnected, missing reports say nothing about a device, so it keeps its last status. */
-function selectStatusTimeMs(state: RootState): number {
+export function selectStatusTimeMs(state: RootState): number {
   return state.connection.lastSyncMs ?? selectServerTimeMs(state);
 }
 

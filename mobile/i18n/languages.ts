@@ -14,8 +14,6 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 export const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 // The digits of the plain "ar" locale depend on the operating system version. Those of "ar-EG" are Arabic-Indic.
-export const LOCALES: Record<Language, string> = { tr: 'tr-TR', en: 'en-GB', ar: 'ar-EG', ru: 'ru-RU', de: 'de-DE' };
-
 export function isRtlLanguage(language: Language): boolean {
   return language === 'ar';
 }

@@ -1,5 +1,5 @@
+import { LOCALES } from '@fanstead/domain/locales';
 import type { Language } from '@fanstead/domain/schemas/common';
-import { LOCALES } from './languages';
 
 // Creating an Intl.NumberFormat is slow in Hermes.
 const numberFormats = new Map<string, Intl.NumberFormat>();

@@ -6,6 +6,7 @@ import { BarnsScreen } from '@/components/barns/BarnsScreen';
 import { DashboardScreen } from '@/components/dashboard/DashboardScreen';
 import { DevicesScreen } from '@/components/devices/DevicesScreen';
 import { ProgramsScreen } from '@/components/programs/ProgramsScreen';
+import { useActiveAlarmCount } from '@/hooks/useAlarms';
 import { createTabIcon, TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
+  const activeAlarmCount = useActiveAlarmCount();
 
   function createOptions(tabName: Lowercase<keyof TabParamList>): BottomTabNavigationOptions {
     return { title: t(`tabs.${tabName}`), tabBarIcon: createTabIcon(tabName) };
@@ -28,7 +30,11 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Barns" component={BarnsScreen} options={createOptions('barns')} />
       <Tab.Screen name="Devices" component={DevicesScreen} options={createOptions('devices')} />
       <Tab.Screen name="Programs" component={ProgramsScreen} options={createOptions('programs')} />
-      <Tab.Screen name="Alarms" component={AlarmsScreen} options={createOptions('alarms')} />
+      <Tab.Screen
+        name="Alarms"
+        component={AlarmsScreen}
+        options={{ ...createOptions('alarms'), tabBarBadge: activeAlarmCount }}
+      />
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,5 @@
 import type { DeviceStatus } from '@fanstead/domain/devices/deviceStatus';
+import type { AlarmKind } from '@fanstead/domain/schemas/alarm';
 import type { DeviceType } from '@fanstead/domain/schemas/device';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
@@ -16,7 +17,7 @@ export type TabParamList = {
   Barns: undefined;
   Devices: { type?: DeviceType; status?: DeviceStatus; barnId?: string; segment?: 'devices' | 'groups' } | undefined;
   Programs: undefined;
-  Alarms: { barnId?: string } | undefined;
+  Alarms: { kind?: AlarmKind; barnId?: string } | undefined;
 };
 
 export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & AccountParamList &

@@ -1,3 +1,4 @@
+import { LOCALES } from '@fanstead/domain/locales';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
@@ -6,7 +7,6 @@ import { Platform } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { useLanguage } from '@/hooks/useLanguage';
-import { LOCALES } from '@/i18n/languages';
 import type { TimePickerProps } from './platformServices';
 
 /** The date is fixed, because today's could lack an hour after a daylight-saving change. */

@@ -18,7 +18,7 @@ export const ALARMS_SQL = `
   CREATE UNIQUE INDEX alarms_one_active_per_subject_and_kind
     ON alarms (company_id, coalesce(device_id, program_id, barn_id), kind) WHERE cleared_at IS NULL;
   CREATE INDEX ON alarms (company_id, raised_at);
-  CREATE INDEX alarms_unresolved ON alarms (company_id, raised_at) WHERE cleared_at IS NULL OR ack_at IS NULL;
+  CREATE INDEX alarms_unacknowledged ON alarms (company_id, raised_at) WHERE ack_at IS NULL;
   CREATE INDEX alarms_heat_stress_mails ON alarms (barn_id, mailed_at) WHERE kind = 'heatStress';
 
   -- A row exists while the delay before raising or clearing a barn's alarm runs.

@@ -213,7 +213,7 @@ describe('webhook', () => {
 
     await raiseFaultAlarm();
 
-    expect((await farm.admin.api.get('/alarms/count')).body.activeAlarmCount).toBe(1);
+    expect((await farm.admin.api.get('/alarms')).body).toHaveLength(1);
     openResponses[0].end();
     await delivery;
   });

@@ -6,7 +6,7 @@ import type { AlarmRow } from './tables';
 
 const CONDITION_BY_STATUS: Record<AlarmStatus, RawBuilder<boolean>> = {
   active: sql`cleared_at IS NULL`,
-  unresolved: sql`(cleared_at IS NULL OR ack_at IS NULL)`,
+  clearedUnacknowledged: sql`cleared_at IS NOT NULL AND ack_at IS NULL`,
   resolved: sql`cleared_at IS NOT NULL AND ack_at IS NOT NULL`,
 };
 

@@ -1,7 +1,6 @@
 import { requireRecord } from '@fanstead/domain/errors';
 import {
   acknowledgementRequestSchema,
-  alarmCountSchema,
   alarmQuerySchema,
   alarmSchema,
   testAlarmResultSchema,
@@ -13,7 +12,7 @@ import type { HttpServer } from '../../http/httpServer';
 import { countRequest } from '../auth/rateLimits';
 import { getBarnRow } from '../barns/repository';
 import { deriveAlarm } from './alarmText';
-import { countActiveAlarms, findAlarms } from './repository';
+import { findAlarms } from './repository';
 import { acknowledgeAlarms, sendTestAlarm } from './service';
 
 const TEST_ALARM_LIMIT = { max: 5, timeWindow: 15 * MINUTE_MS };
@@ -36,15 +35,6 @@ export function registerAlarmRoutes(app: HttpServer, context: ServerContext): vo
       if (query.barnId) await getBarnRow(database, companyId, query.barnId);
       return (await findAlarms(database, companyId, query)).map(deriveAlarm);
     },
-  );
-
-  app.get(
-    '/alarms/count',
-    {
-      config: { permission: 'read' },
-      schema: { summary: 'Count the alarms that have not cleared', response: { 200: alarmCountSchema } },
-    },
-    async ({ companyId }) => ({ activeAlarmCount: await countActiveAlarms(database, companyId) }),
   );
 
   app.post(

@@ -1,0 +1,35 @@
+import { ALARM_KINDS_BY_PRIORITY } from '@fanstead/domain/alarms/alarmPriority';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipRow } from '@/components/common/ChipRow';
+import { FilterChip } from '@/components/common/FilterChip';
+import { useBarns } from '@/hooks/useBarns';
+import type { AlarmFilter } from '@/services/alarmsApi';
+
+interface AlarmFiltersProps {
+  filter: AlarmFilter;
+  onChange: (changedFields: AlarmFilter) => void;
+}
+
+export function AlarmFilters({ filter, onChange }: AlarmFiltersProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: barns = [] } = useBarns();
+  return (
+    <ChipRow>
+      <FilterChip
+        label={t('devices.filters.type')}
+        allLabel={t('devices.filters.allTypes')}
+        options={ALARM_KINDS_BY_PRIORITY.map((kind) => ({ value: kind, label: t(`alarms.kinds.${kind}`) }))}
+        value={filter.kind ?? null}
+        onChange={(kind) => onChange({ kind: kind ?? undefined })}
+      />
+      <FilterChip
+        label={t('devices.filters.barn')}
+        allLabel={t('devices.filters.allBarns')}
+        options={barns.map(({ id, name }) => ({ value: id, label: name }))}
+        value={filter.barnId ?? null}
+        onChange={(barnId) => onChange({ barnId: barnId ?? undefined })}
+      />
+    </ChipRow>
+  );
+}
