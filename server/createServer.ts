@@ -31,8 +31,12 @@ type ShutdownStep = () => unknown;
 async function createContext(dependencies: ServerDependencies): Promise<ServerContext> {
   const { config, database, clock, logger } = dependencies;
   const gracePeriod = createGracePeriod(clock);
-  const databaseLock = await acquireDatabaseLock(config.DATABASE_URL, logger, gracePeriod.restart);
   const realtime = createRealtime(dependencies);
+  const databaseLock = await acquireDatabaseLock(config.DATABASE_URL, logger, {
+    // An app with an open socket would otherwise keep showing its last values as live.
+    onLost: realtime.closeConnections,
+    onReacquired: gracePeriod.restart,
+  });
   const mailOutbox = createMailOutbox(dependencies);
   const deviceCache = createDeviceCache(database);
   const controllerConnections = createControllerConnections({ clock, logger, realtime });
@@ -64,7 +68,7 @@ async function startJobsAndHttp(context: ServerContext, shutdownSteps: ShutdownS
   registerHealthRoutes(app, context, jobs);
   await registerFeatureRoutes(app, context);
   context.realtime.attach(app.server);
-  shutdownSteps.push(() => app.close(), context.realtime.close);
+  shutdownSteps.push(() => app.close(), context.realtime.closeConnections);
   await app.listen({ host: context.config.HOST, port: context.config.HTTP_PORT });
   return (app.server.address() as AddressInfo).port;
 }

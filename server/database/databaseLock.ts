@@ -33,11 +33,11 @@ async function connectWithLock(databaseUrl: string): Promise<pg.Client> {
   }
 }
 
-/** Acquires the lock or throws. After a loss it retries every second and then calls `onReacquired`. */
+/** Acquires the lock or throws. After a loss it retries every second. */
 export async function acquireDatabaseLock(
   databaseUrl: string,
   logger: Logger,
-  onReacquired: () => void,
+  { onLost, onReacquired }: { onLost(): void; onReacquired(): void },
 ): Promise<DatabaseLock> {
   let client: pg.Client | null = await connectWithLock(databaseUrl);
   const abortController = new AbortController();
@@ -57,8 +57,10 @@ export async function acquireDatabaseLock(
     while (await waitForTimeout(CHECK_INTERVAL_MS, true, { signal }).catch(() => false)) {
       await checkLock().catch((error: Error) => {
         logger.error(`database lock not held: ${error.message}`);
-        void client?.end();
+        if (client === null) return;
+        void client.end();
         client = null;
+        onLost();
       });
     }
   }

@@ -7,6 +7,7 @@ import type { ServerContext } from '../context';
 import type { Ingest } from '../features/telemetry/ingest';
 import { authenticateClient, isolateSession } from './clientAuthentication';
 import type { ControllerConnection } from './controllerConnections';
+import { createCredentialVerifier } from './credentialVerifier';
 import type { DeviceReport, Driver } from './drivers/driver';
 import { createPacketSizeGuard } from './packetSizeGuard';
 
@@ -39,6 +40,7 @@ function decodeReports(driver: Driver, topic: string, payload: string | Buffer):
 export async function createBroker(context: ServerContext, ingest: Ingest): Promise<Broker> {
   const { controllerConnections, logger } = context;
   const connections = new WeakMap<Client, ControllerConnection>();
+  const verifyCredential = createCredentialVerifier(context);
 
   async function handleMessage(
     connection: ControllerConnection,
@@ -66,7 +68,7 @@ export async function createBroker(context: ServerContext, ingest: Ingest): Prom
       callback(null, true);
     },
     authenticate(client, username, password, callback) {
-      authenticateClient(context, client, username ?? '', password?.toString() ?? '').then(
+      authenticateClient(context, client, verifyCredential(username ?? '', password?.toString() ?? '')).then(
         (connection) => {
           connections.set(client, connection);
           callback(null, true);

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AuthenticateError, Client, ConnectPacket } from 'aedes';
 import type { ServerContext } from '../context';
-import { hashSecret } from '../secrets';
 import type { ControllerConnection } from './controllerConnections';
-import { findControllerByCredential } from './credentialRepository';
 import { createDriver } from './drivers/createDriver';
 import type { ControllerIdentity } from './drivers/driver';
 
@@ -24,31 +22,16 @@ function createConnackError(returnCode: number, message: string): AuthenticateEr
   return Object.assign(new Error(message), { returnCode });
 }
 
-async function verifyCredential(
-  context: ServerContext,
-  username: string,
-  password: string,
-): Promise<ControllerIdentity> {
-  const { database, controllerConnections } = context;
-  if (username.includes('\0')) throw createConnackError(CONNACK_BAD_CREDENTIAL, 'username contains U+0000');
-  const revocationCount = controllerConnections.getRevocationCount();
-  const controller = await findControllerByCredential(database, username, hashSecret(password)).catch(() => {
+/** Awaits the credential's verification and registers the connection until it closes. Rejects with a CONNACK error. */
+export async function authenticateClient(
+  { clock, controllerConnections }: ServerContext,
+  client: Client,
+  verification: Promise<ControllerIdentity | null>,
+): Promise<ControllerConnection> {
+  const controller = await verification.catch(() => {
     throw createConnackError(CONNACK_SERVER_UNAVAILABLE, 'the database is unreachable');
   });
   if (!controller) throw createConnackError(CONNACK_BAD_CREDENTIAL, 'unknown username or wrong password');
-  const mayBeRevoked = controllerConnections.getRevocationCount() !== revocationCount;
-  return mayBeRevoked ? verifyCredential(context, username, password) : controller;
-}
-
-/** Verifies the credential and registers the connection until its socket closes. Rejects with a CONNACK error. */
-export async function authenticateClient(
-  context: ServerContext,
-  client: Client,
-  username: string,
-  password: string,
-): Promise<ControllerConnection> {
-  const { clock, controllerConnections } = context;
-  const controller = await verifyCredential(context, username, password);
   if (client.conn.destroyed) throw createConnackError(CONNACK_SERVER_UNAVAILABLE, 'the socket closed');
 
   const driver = createDriver({

@@ -1,15 +1,14 @@
 import type { Database } from '../database/connection';
 import type { ControllerIdentity } from './drivers/driver';
 
-export function findControllerByCredential(
+export async function findCredentialsByUsername(
   database: Database,
-  username: string,
-  passwordHash: string,
-): Promise<ControllerIdentity | undefined> {
-  return database
+  usernames: string[],
+): Promise<Map<string, ControllerIdentity & { passwordHash: string }>> {
+  const rows = await database
     .selectFrom('controllers')
-    .select(['id', 'companyId', 'protocol', 'username'])
-    .where('username', '=', username)
-    .where('passwordHash', '=', passwordHash)
-    .executeTakeFirst();
+    .select(['id', 'companyId', 'protocol', 'username', 'passwordHash'])
+    .where('username', 'in', usernames)
+    .execute();
+  return new Map(rows.map((row) => [row.username, row]));
 }

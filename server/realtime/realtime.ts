@@ -26,7 +26,8 @@ export interface Realtime {
   publishMembershipsChanged(userId: string): void;
   disconnectMember(companyId: string, userId: string): void;
   disconnectSession(sessionId: string): void;
-  close(): void;
+  /** Closes the transports. Unlike a disconnect, that makes the clients reconnect by themselves. */
+  closeConnections(): void;
 }
 
 export function createRealtime(dependencies: ServerDependencies): Realtime {
@@ -54,7 +55,7 @@ export function createRealtime(dependencies: ServerDependencies): Realtime {
       io.to(formatUserRoom(userId)).emit('recordsChanged', { collections: ['memberships'] }),
     disconnectMember: (companyId, userId) => io.in(formatMemberRoom(companyId, userId)).disconnectSockets(true),
     disconnectSession: (sessionId) => io.in(formatSessionRoom(sessionId)).disconnectSockets(true),
-    // Closing the transports, unlike a disconnect, makes the clients reconnect by themselves.
-    close: () => io.engine.close(),
+    // `engine` exists only after `attach`.
+    closeConnections: () => io.engine?.close(),
   };
 }

@@ -4,15 +4,25 @@ import type { Protocol } from '@fanstead/domain/schemas/controller';
 import type { Role } from '@fanstead/domain/schemas/common';
 import { formatTimestamp } from '@fanstead/domain/time';
 import type { Insertable, Selectable } from 'kysely';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
 import { signAccessToken } from '../features/auth/accessTokens';
 import { hashSecret } from '../secrets';
+import type { Clock } from '../time/clock';
 import { createApiClient } from './apiClient';
 import type { ApiClient } from './apiClient';
-import type { TestServer } from './testServer';
 
 type Row<Name extends keyof Tables> = Selectable<Tables[Name]>;
 type Overrides<Name extends keyof Tables> = Partial<Insertable<Tables[Name]>>;
+
+/** A server in this process, or in another one, whose device cache is then out of reach. */
+export interface FixtureServer {
+  database: Database;
+  clock: Clock;
+  httpUrl: string;
+  context: Pick<ServerContext, 'config' | 'clock'> & Partial<Pick<ServerContext, 'deviceCache'>>;
+}
 
 export type TestBarn = Row<'barns'> & { floorId: string };
 export type TestDevice = Row<'devices'>;
@@ -26,18 +36,21 @@ export interface TestMember extends Row<'users'> {
   createAccessToken(): Promise<string>;
 }
 
-function getTimestamp(server: TestServer): string {
+function getTimestamp(server: FixtureServer): string {
   return formatTimestamp(server.clock.getTimeMs());
 }
 
-export function createCompany(server: TestServer, overrides: Overrides<'companies'> = {}): Promise<Row<'companies'>> {
+export function createCompany(
+  server: FixtureServer,
+  overrides: Overrides<'companies'> = {},
+): Promise<Row<'companies'>> {
   const values = { name: 'Test Farm', timezone: 'UTC', createdAt: getTimestamp(server), ...overrides };
   return server.database.insertInto('companies').values(values).returningAll().executeTakeFirstOrThrow();
 }
 
 /** Creates a signed-in user. Pass `passwordHash` for a test that signs in with a password. */
 export async function createMember(
-  server: TestServer,
+  server: FixtureServer,
   companyId: string,
   role: Role,
   overrides: Overrides<'users'> = {},
@@ -66,7 +79,7 @@ export async function createMember(
 }
 
 export async function createBarn(
-  server: TestServer,
+  server: FixtureServer,
   companyId: string,
   overrides: Overrides<'barns'> = {},
 ): Promise<TestBarn> {
@@ -83,7 +96,7 @@ export async function createBarn(
 
 /** Creates a variable-speed fan unless `overrides` say otherwise. */
 export async function createDevice(
-  server: TestServer,
+  server: FixtureServer,
   barn: Pick<TestBarn, 'id' | 'companyId'>,
   overrides: Overrides<'devices'> = {},
 ): Promise<TestDevice> {
@@ -95,12 +108,12 @@ export async function createDevice(
     .values({ companyId, barnId, type, name: hardwareId, hardwareId, createdAt: getTimestamp(server), ...overrides })
     .returningAll()
     .executeTakeFirstOrThrow();
-  server.context.deviceCache.invalidateCompany(companyId);
+  server.context.deviceCache?.invalidateCompany(companyId);
   return device;
 }
 
 export async function createCredential(
-  server: TestServer,
+  server: FixtureServer,
   companyId: string,
   protocol: Protocol = 'native',
 ): Promise<TestCredential> {

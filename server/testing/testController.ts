@@ -31,7 +31,7 @@ export async function connectMqttClient(
   return client;
 }
 
-function createAcknowledgement({ id, action, value }: CommandMessage): Report {
+export function createAcknowledgement({ id, action, value }: CommandMessage): Report {
   const isFanStart = action === 'on' || action === 'setSpeed';
   return { commandId: id, on: action !== 'off', speedPct: isFanStart ? value : undefined };
 }

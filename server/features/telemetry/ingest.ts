@@ -2,9 +2,9 @@ import { deriveDeviceState } from '@fanstead/domain/devices/deviceState';
 import { sanitizeReport } from '@fanstead/domain/devices/sanitizeReport';
 import { DAY_MS } from '@fanstead/domain/time';
 import type { ServerContext } from '../../context';
+import { createBatchQueue } from '../../database/batchQueue';
 import { isForeignKeyViolation } from '../../database/errors';
 import type { ControllerIdentity, DeviceReport } from '../../mqtt/drivers/driver';
-import { createBatchQueue } from './batchQueue';
 import { saveDiscoveries } from './discoveryRepository';
 import { createPartitionCache } from './partitionCache';
 import { claimDevices, saveTelemetry } from './repository';
@@ -16,7 +16,7 @@ const MAX_ATTEMPT_COUNT = 3;
 export interface Ingest {
   /** Resolves after the commit of the reports. Rejects when they could not be stored. */
   submitReports(controller: ControllerIdentity, reports: DeviceReport[]): Promise<void>;
-  waitUntilIdle(): Promise<void>;
+  waitUntilIdle(): Promise<unknown>;
 }
 
 export function createIngest(context: ServerContext): Ingest {
