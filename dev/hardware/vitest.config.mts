@@ -2,5 +2,5 @@ import { defineConfig } from 'vitest/config';
 import rootConfig from '../../vitest.config.mjs';
 
 export default defineConfig({
-  test: { ...rootConfig.test, include: ['dev/hardware/serialLine.test.ts'], exclude: [] },
+  test: { ...rootConfig.test, include: ['dev/hardware/serialLine.test.ts'], exclude: [], setupFiles: [] },
 });

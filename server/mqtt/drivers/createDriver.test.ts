@@ -129,3 +129,19 @@ describe('Shelly', () => {
     expect((await first.admin.getDevice(firstFan)).state.speedPct).toBe(60);
   });
 });
+
+it.each([
+  ['tasmota', connectTasmota, connectTasmotaEmulator, 'A4:CF:12:00:00:02'],
+  ['shelly', connectShelly, connectShellyEmulator, 'shellypro-000000000002'],
+])(
+  'gives two %s modules with one topic in one company distinct ids',
+  async (protocol, connectFirst, connectSecond, id) => {
+    const { admin } = await connectFirst();
+    const { body: credential } = await admin.api.post('/controllers', { name: 'South', protocol });
+
+    await connectSecond(server, credential, id);
+
+    await expect.poll(admin.listDiscoveredDevices).toHaveLength(6);
+    expect(new Set((await admin.listDiscoveredDevices()).map(({ hardwareId }) => hardwareId)).size).toBe(6);
+  },
+);
