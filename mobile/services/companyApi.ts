@@ -1,4 +1,3 @@
-import type { Role } from '@fanstead/domain/schemas/common';
 import type { Company, CompanyRequest } from '@fanstead/domain/schemas/company';
 import type { Invitation, InvitationRequest, Member } from '@fanstead/domain/schemas/member';
 import type { ApiClient } from './apiClient';
@@ -11,7 +10,7 @@ export function fetchMembers(api: ApiClient): Promise<Member[]> {
   return api.get('/members');
 }
 
-export function changeRole(api: ApiClient, userId: string, role: Role): Promise<Member> {
+export function changeRole(api: ApiClient, { userId, role }: Pick<Member, 'userId' | 'role'>): Promise<Member> {
   return api.patch(`/members/${userId}`, { role });
 }
 

@@ -4,6 +4,7 @@ import { hash } from '@node-rs/argon2';
 
 export { createApiClient } from '@fanstead/server/testing/apiClient';
 export * from '@fanstead/server/testing/fixtures';
+export { getMailedCode, getMails } from '@fanstead/server/testing/testAccounts';
 export { createTestFarm } from '@fanstead/server/testing/testFarm';
 export { startTestServer } from '@fanstead/server/testing/testServer';
 

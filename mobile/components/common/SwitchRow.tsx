@@ -5,13 +5,14 @@ import { Switch, type SwitchProps } from './Switch';
 
 export interface SwitchRowProps extends SwitchProps {
   description?: string;
+  labelVariant?: 'strong' | 'body';
 }
 
-export function SwitchRow({ description, ...switchProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({ description, labelVariant = 'strong', ...switchProps }: SwitchRowProps): ReactElement {
   return (
     <Switch accessibilityHint={description} {...switchProps}>
       <View className="flex-1">
-        <AppText variant="strong" color={switchProps.disabled ? 'muted' : 'ink'}>
+        <AppText variant={labelVariant} color={switchProps.disabled ? 'muted' : 'ink'}>
           {switchProps.label}
         </AppText>
         {!!description && (

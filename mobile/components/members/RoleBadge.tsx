@@ -7,7 +7,7 @@ import type { Tone } from '@/theme/tones';
 
 export const ROLE_APPEARANCES: Record<Role, { tone: Tone; icon: IconName }> = {
   admin: { tone: 'info', icon: 'shield-checkmark-outline' },
-  operator: { tone: 'warning', icon: 'options-outline' },
+  operator: { tone: 'neutral', icon: 'options-outline' },
   viewer: { tone: 'neutral', icon: 'eye-outline' },
 };
 

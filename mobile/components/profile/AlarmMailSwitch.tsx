@@ -17,6 +17,7 @@ export function AlarmMailSwitch(): ReactElement | null {
   return (
     <SwitchRow
       label={t('profile.alarmMail')}
+      labelVariant="body"
       description={t('profile.alarmMailHint')}
       value={alarmMailEnabled}
       pending={isPending}

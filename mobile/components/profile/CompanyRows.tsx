@@ -19,6 +19,7 @@ export function CompanyRows(): ReactElement {
   return (
     <View>
       <SectionLabel label={companyName} />
+      <IconRow icon="swap-horizontal-outline" label={t('companies.switch')} onPress={() => navigate('CompanyPicker')} />
       {receivesAlarms && (
         <View className="min-h-16 flex-row items-center gap-4 border-b border-divider py-2">
           <Icon name="mail-outline" />
@@ -43,7 +44,6 @@ export function CompanyRows(): ReactElement {
           />
         </>
       )}
-      <IconRow icon="swap-horizontal-outline" label={t('companies.switch')} onPress={() => navigate('CompanyPicker')} />
     </View>
   );
 }

@@ -12,7 +12,7 @@ import type { MailBlock, MailContent } from '../../mail/layout';
 import { createManualEntryBlocks, getTranslate } from './accountMails';
 import type { AccountLink } from './accountMails';
 
-const languageQuerySchema = z.object({ lang: languageSchema.catch('en') });
+const languageQuerySchema = z.object({ lang: languageSchema.catch('en').default('en') });
 const codeQuerySchema = languageQuerySchema.extend({ code: z.string().optional() });
 
 function createOpenAppBlocks(language: Language, appPath: string): MailBlock[] {
