@@ -66,6 +66,7 @@ function Tab({ label, icon, count, focused, onPress }: TabProps): ReactElement {
         color={focused ? 'inverse' : 'darkMuted'}
         allowFontScaling={false}
         numberOfLines={1}
+        className="shrink-0"
         style={{ fontSize }}
       >
         {label}

@@ -8,6 +8,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useServerTimeMs } from '@/hooks/useServerTimeMs';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 function DisconnectedBanner({ isConnecting }: { isConnecting: boolean }): ReactElement | null {
   const { t } = useTranslation();
@@ -15,15 +16,14 @@ function DisconnectedBanner({ isConnecting }: { isConnecting: boolean }): ReactE
   const nowMs = useServerTimeMs();
   const lastSyncMs = useLastSyncMs();
   const isStale = lastSyncMs !== null && getFreshness(lastSyncMs, nowMs) !== 'fresh';
+  useAnnouncement(isConnecting ? null : t('connection.offline'));
   if (isConnecting && !isStale) return null;
 
   return (
     <View accessible role="alert" className="mb-2 flex-row items-center gap-3 bg-warningSoft px-gutter py-2">
       <Icon name={isConnecting ? 'sync' : 'cloud-offline'} color="warning" />
       <View className="flex-1">
-        <AppText aria-live="polite" variant="label">
-          {isConnecting ? t('connection.connecting') : t('connection.offline')}
-        </AppText>
+        <AppText variant="label">{isConnecting ? t('connection.connecting') : t('connection.offline')}</AppText>
         <AppText variant="caption">
           {isStale
             ? t('connection.staleData', { age: formatAge(nowMs - lastSyncMs) })

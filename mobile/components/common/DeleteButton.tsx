@@ -33,7 +33,11 @@ export function DeleteButton(props: DeleteButtonProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
-  const mutation = useApiMutation(invalidates, (api) => sendRequest(api).then(onDeleted));
+  const mutation = useApiMutation(invalidates, async (api) => {
+    await sendRequest(api);
+    onDeleted();
+    onDialogToggle(false);
+  });
   const color = isOnline ? 'danger' : 'muted';
 
   function openDialog(): void {

@@ -1,10 +1,11 @@
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IllustrationProps } from '@/components/illustrations/RoundIllustration';
 import { AppText } from './AppText';
 import { useDialogPresentation } from './useDialogPresentation';
+import { ErrorRevealContext } from './useErrorReveal';
 
 const FADE_DURATION_MS = 150;
 const ILLUSTRATION_SIZE = 112;
@@ -26,6 +27,15 @@ interface DialogProps {
   footer?: ReactNode;
   children?: ReactNode;
 }
+
+/** Keeps the last visible content during the closing animation, when the caller has often cleared its subject. */
+const RetainedContent = memo(
+  function RetainedContent({ children }: { visible: boolean; children: ReactNode }): ReactElement {
+    // A field in a dialog must not scroll the form behind it.
+    return <ErrorRevealContext value={null}>{children}</ErrorRevealContext>;
+  },
+  (_previousProps, nextProps) => !nextProps.visible,
+);
 
 export function Dialog(props: DialogProps): ReactElement {
   const { visible, title, onClose, onClosed, illustration: Illustration, scrollable = true, footer, children } = props;
@@ -68,24 +78,24 @@ export function Dialog(props: DialogProps): ReactElement {
       backdropTransitionOutTiming={FADE_DURATION_MS}
       backdropOpacity={0.5}
       deviceHeight={frame.height}
-      statusBarTranslucent
-      navigationBarTranslucent
       style={MODAL_STYLE}
     >
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={CONTAINER_STYLE}>
+      <KeyboardAvoidingView behavior="padding" pointerEvents={visible ? 'box-none' : 'none'} style={CONTAINER_STYLE}>
         <View
           onAccessibilityEscape={onClose}
           className="w-full max-w-md shrink gap-4 self-center rounded-dialog bg-page py-5"
           style={{ marginTop: insets.top + WINDOW_MARGIN, marginBottom: insets.bottom + WINDOW_MARGIN }}
         >
-          {scrollable ? (
-            <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" className="grow-0">
-              {content}
-            </ScrollView>
-          ) : (
-            content
-          )}
-          {!!footer && <View className="gap-3 px-5">{footer}</View>}
+          <RetainedContent visible={visible}>
+            {scrollable ? (
+              <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" className="grow-0">
+                {content}
+              </ScrollView>
+            ) : (
+              content
+            )}
+            {!!footer && <View className="gap-3 px-5">{footer}</View>}
+          </RetainedContent>
         </View>
       </KeyboardAvoidingView>
     </ReactNativeModal>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
+import { useErrorReveal } from './useErrorReveal';
 
 export interface FieldTexts {
   label: string;
@@ -11,12 +12,13 @@ export interface FieldTexts {
 
 /** Lays out a form control with its label above and its error or hint below. */
 export function Field({ label, error, hint, children }: Partial<FieldTexts> & { children: ReactNode }): ReactElement {
+  const viewRef = useErrorReveal(error);
   return (
-    <View className="gap-1.5">
+    <View ref={viewRef} className="gap-1.5">
       {!!label && <AppText variant="label">{label}</AppText>}
       {children}
       {!!error && (
-        <AppText role="alert" aria-live="polite" variant="small" color="danger">
+        <AppText role="alert" variant="small" color="danger">
           {error}
         </AppText>
       )}

@@ -4,6 +4,7 @@ import { colors } from '@/theme/tokens';
 import { TONE_COLORS, type Tone } from '@/theme/tones';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -31,14 +32,10 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { foreground, background } = TONE_COLORS[tone];
   const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? (title ?? message) : null);
   return (
     <View className="gap-3 rounded-card p-3" style={{ backgroundColor: colors[background] }}>
-      <View
-        accessible
-        role={isAlert ? 'alert' : undefined}
-        aria-live={isAlert ? 'polite' : 'off'}
-        className="flex-row gap-2.5"
-      >
+      <View accessible role={isAlert ? 'alert' : undefined} className="flex-row gap-2.5">
         <Icon name={icon} size={20} color={foreground} />
         <View className="flex-1 gap-0.5">
           {!!title && <AppText variant="label">{title}</AppText>}

@@ -4,8 +4,6 @@ import { colors } from '@/theme/tokens';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
-const TRACK_COLORS = { false: colors.disabled, true: colors.accentStrong };
-
 export interface SwitchProps {
   label: string;
   value: boolean;
@@ -38,7 +36,7 @@ export function Switch(props: SwitchProps & { accessibilityHint?: string; childr
         <NativeSwitch
           value={value}
           disabled={disabled}
-          trackColor={TRACK_COLORS}
+          trackColor={{ false: colors.disabled, true: disabled ? colors.muted : colors.accentStrong }}
           thumbColor={colors.page}
           ios_backgroundColor={colors.disabled}
         />

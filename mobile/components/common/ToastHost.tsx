@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { shadows } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const TOP_MARGIN = 8;
 const VISIBILITY_TIME_MS = 5_000;
@@ -16,10 +17,7 @@ interface ToastCardProps {
 }
 
 function ToastCard({ toast: { text1, text2, isVisible }, icon, fillClassName }: ToastCardProps): ReactElement {
-  useEffect(() => {
-    if (isVisible) AccessibilityInfo.announceForAccessibility([text1, text2].filter(Boolean).join('. '));
-  }, [isVisible, text1, text2]);
-
+  useAnnouncement(isVisible ? [text1, text2].filter(Boolean).join('. ') : null);
   return (
     <View
       accessible

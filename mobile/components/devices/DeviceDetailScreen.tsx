@@ -11,7 +11,7 @@ import { QueryState } from '@/components/common/QueryState';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { NoResultsIllustration } from '@/components/illustrations/NoResultsIllustration';
-import { useBarns } from '@/hooks/useBarns';
+import { useBarn } from '@/hooks/useBarn';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useDevice } from '@/hooks/useDevices';
 import { usePermission } from '@/hooks/usePermission';
@@ -60,7 +60,7 @@ export function DeviceDetailScreen({ route, navigation }: ScreenProps<'DeviceDet
   const isAdmin = usePermission('manage');
   const isOnline = useIsOnline();
   const deviceQuery = useDevice(deviceId);
-  const barn = useBarns().data?.find(({ id }) => id === deviceQuery.data?.barnId);
+  const barn = useBarn(deviceQuery.data?.barnId);
 
   const editButton = isAdmin && deviceQuery.data && (
     <IconButton

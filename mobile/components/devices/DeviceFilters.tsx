@@ -1,8 +1,8 @@
 import type { DeviceStatus } from '@fanstead/domain/devices/deviceStatus';
-import type { Barn } from '@fanstead/domain/schemas/barn';
 import { deviceTypeSchema, type DeviceType } from '@fanstead/domain/schemas/device';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBarnOptions } from '@/components/barns/useBarnOptions';
 import { ChipRow } from '@/components/common/ChipRow';
 import { FilterChip } from '@/components/common/FilterChip';
 
@@ -16,13 +16,13 @@ export interface DeviceFilter {
 }
 
 interface DeviceFiltersProps {
-  barns: Barn[];
   filter: DeviceFilter;
   onChange: (changedFields: DeviceFilter) => void;
 }
 
-export function DeviceFilters({ barns, filter, onChange }: DeviceFiltersProps): ReactElement {
+export function DeviceFilters({ filter, onChange }: DeviceFiltersProps): ReactElement {
   const { t } = useTranslation();
+  const { barnOptions } = useBarnOptions();
   return (
     <ChipRow>
       <FilterChip
@@ -42,7 +42,7 @@ export function DeviceFilters({ barns, filter, onChange }: DeviceFiltersProps): 
       <FilterChip
         label={t('devices.filters.barn')}
         allLabel={t('devices.filters.allBarns')}
-        options={barns.map((barn) => ({ value: barn.id, label: barn.name }))}
+        options={barnOptions}
         value={filter.barnId ?? null}
         onChange={(barnId) => onChange({ barnId: barnId ?? undefined })}
       />

@@ -60,7 +60,7 @@ export function DeviceList({ devices, filter, onFilterChange, onRefresh }: Devic
         hasDevices && (
           <View className="gap-1">
             <SearchField value={searchText} onChange={setSearchText} placeholder={t('devices.search')} />
-            <DeviceFilters barns={barns} filter={filter} onChange={onFilterChange} />
+            <DeviceFilters filter={filter} onChange={onFilterChange} />
           </View>
         )
       }

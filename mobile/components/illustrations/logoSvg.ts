@@ -22,8 +22,7 @@ export function createLogoSvg({ cornerRadius, markScale }: LogoOptions): string 
       <path d="${GABLE_PATH}" fill="${palette.white}" stroke="${palette.white}" stroke-width="5"/>
       <g transform="translate(0 -38) scale(0.64)" fill="${colors.accentStrong}">
         ${blades.join('')}
-        <circle r="13"/>
-        <circle r="6" fill="${palette.white}"/>
+        <circle r="10"/>
       </g>
     </g>
   </svg>`;

@@ -26,7 +26,7 @@ export function plotSeries(series: ChartSeries, timeAxis: TimeAxis): PlottedSeri
     const index = Math.floor((Date.parse(ts) - timeAxis.startMs) / timeAxis.intervalMs);
     if (index >= 0 && index < values.length) values[index] = value;
   }
-  const presentValues = values.filter((value) => value !== null);
+  const presentValues = values.filter((value): value is number => Number.isFinite(value));
   if (presentValues.length === 0) return null;
 
   const minimum = Math.min(...presentValues);

@@ -1,4 +1,4 @@
-import { CHART_RANGES } from '@fanstead/domain/chartRanges';
+import { CHART_RANGES, getChartWindow } from '@fanstead/domain/chartRanges';
 import type { ChartRange } from '@fanstead/domain/schemas/common';
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
@@ -20,7 +20,7 @@ export interface TimeAxis {
 export function createTimeAxis(range: ChartRange, nowMs: number, timezone: string): TimeAxis {
   const { durationMs, intervalMs } = CHART_RANGES[range];
   const { dayOffsets, hours } = TICK_CANDIDATES[range];
-  const startMs = Math.floor(nowMs / intervalMs) * intervalMs - durationMs;
+  const { startMs } = getChartWindow(range, nowMs);
   const tickTimesMs = dayOffsets
     .map((dayOffset) => moment(nowMs).tz(timezone).subtract(dayOffset, 'days').startOf('day'))
     .flatMap((day) => hours.map((hour) => day.clone().hour(hour).valueOf()))

@@ -1,9 +1,10 @@
-import { calculateThi } from '@fanstead/domain/climate/thi';
+import { calculateThi, getThiLevel } from '@fanstead/domain/climate/thi';
 import type { Species } from '@fanstead/domain/schemas/barn';
 import type { Device, DeviceState } from '@fanstead/domain/schemas/device';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { THI_TONES } from '@/components/barns/ThiBadge';
 import { MetricCard } from '@/components/common/MetricCard';
 import { useDeviceFreshness, useDeviceState } from '@/hooks/useDeviceState';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -72,10 +73,18 @@ function SensorMetrics({ state, isStale, species }: StateMetricsProps & { specie
   const { formatNumber, formatPercent } = useFormatter();
   const { tempC = null, humidityPct = null } = state ?? {};
   const thi = species && tempC !== null && humidityPct !== null ? calculateThi(species, tempC, humidityPct) : null;
+  const level = species && thi !== null ? getThiLevel(species, thi) : undefined;
   return (
     <>
       <MetricCard icon="water" label={t('deviceMetrics.humidity')} value={formatPercent(humidityPct)} muted={isStale} />
-      <MetricCard icon="sunny" label={t('deviceMetrics.thi')} value={formatNumber(thi, 1)} muted={isStale} />
+      <MetricCard
+        icon="sunny"
+        label={t('deviceMetrics.thi')}
+        value={formatNumber(thi, 1)}
+        caption={level && t(`thiLevels.${level}`)}
+        tone={level && THI_TONES[level]}
+        muted={isStale}
+      />
     </>
   );
 }

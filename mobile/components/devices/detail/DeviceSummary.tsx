@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MainFigure } from '@/components/common/MainFigure';
 import { Notice } from '@/components/common/Notice';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useDeviceFreshness, useDeviceState } from '@/hooks/useDeviceState';
 import { useFormatter } from '@/hooks/useFormatter';
 import { DevicePicture } from '../DevicePicture';
@@ -19,11 +18,9 @@ function ProblemNotice({ device }: { device: Device }): ReactElement | null {
   const { formatDateTime } = useFormatter();
   const state = useDeviceState(device);
   const isDeviceOffline = useDeviceFreshness(device) === 'offline';
-  // Without a connection to the server, an old state says nothing about the device.
-  const isPhoneOnline = useIsOnline();
 
   if (state === null) return <Notice tone="warning" icon="cloud-offline" message={t('devices.neverReported')} />;
-  if (isDeviceOffline && isPhoneOnline) {
+  if (isDeviceOffline) {
     const message = t('devices.offlineSince', { time: formatDateTime(state.updatedAt) });
     return <Notice tone="warning" icon="cloud-offline" message={message} />;
   }

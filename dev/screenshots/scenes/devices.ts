@@ -1,0 +1,37 @@
+import type { Scene, SceneContext } from '../scene';
+
+async function openDevice({ t, openTab, fillField, tapText }: SceneContext, deviceName: string): Promise<void> {
+  await openTab('devices');
+  await fillField(t('devices.search'), deviceName);
+  await tapText(deviceName);
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'filter',
+    async open({ t, openTab, tapText }) {
+      await openTab('devices');
+      await tapText(t('devices.filters.status'));
+    },
+  },
+  {
+    name: 'no-matches',
+    async open({ t, openTab, fillField }) {
+      await openTab('devices');
+      await fillField(t('devices.search'), 'Heater');
+    },
+  },
+  { name: 'fan', open: (context) => openDevice(context, 'West fan 1') },
+  { name: 'fan-viewer', login: 'viewer', open: (context) => openDevice(context, 'West fan 1') },
+  { name: 'fan-offline', open: (context) => openDevice(context, 'Alley fan 2') },
+  { name: 'fan-fault', open: (context) => openDevice(context, 'Alley fan 3') },
+  { name: 'sprinkler', open: (context) => openDevice(context, 'West soaker line') },
+  { name: 'sensor', open: (context) => openDevice(context, 'West sensor') },
+  {
+    name: 'lock',
+    async open(context) {
+      await openDevice(context, 'Alley fan 3');
+      await context.tapText(context.t('maintenanceLock.lockAction'));
+    },
+  },
+];
