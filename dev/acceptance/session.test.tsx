@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@fanstead/domain/time';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as deviceListModule from '@/components/devices/DeviceList';
 import { createApiClient } from '@/services/apiClient';
 import { loadAppServices } from '@/services/appServices';
 import { fillField, openTab, pressButton, pressText } from './support/actions';
@@ -90,6 +91,41 @@ describe('running app', () => {
       expect(screen.getByText('31.5 °C')).toBeOnTheScreen();
     });
     expect(countRefreshes(phone)).toBe(1);
+  });
+
+  test('shows "Not permitted" for a 403 response and disables the control', async () => {
+    await farm.addDevice({ name: 'Fan 1' }, { on: false });
+    await startSignedIn(farm.admin);
+    await openTab('Devices');
+    await pressText('Fan 1');
+    const fanSwitch = await screen.findByRole('switch', { name: 'Fan', disabled: false });
+    await server.database
+      .updateTable('memberships')
+      .set({ role: 'viewer' })
+      .where('userId', '=', farm.admin.id)
+      .execute();
+
+    fireEvent.press(fanSwitch);
+
+    expect(await screen.findByText('Not permitted')).toBeOnTheScreen();
+    expect(await screen.findByRole('switch', { name: 'Fan', disabled: true })).not.toBeChecked();
+  });
+
+  test('recovers from a render error with a retry', async () => {
+    await farm.addDevice();
+    await startSignedIn(farm.admin);
+    const logError = jest.spyOn(console, 'error').mockImplementation();
+    const renderList = jest.spyOn(deviceListModule, 'DeviceList').mockImplementation(() => {
+      throw new Error('Render error');
+    });
+    await openTab('Devices');
+    await screen.findByText(/^This screen could not be shown/);
+    renderList.mockRestore();
+    logError.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeSelected();
   });
 
   test('signs out and erases the cache when the server revokes the session', async () => {

@@ -1,6 +1,6 @@
 import { emailSchema } from '@fanstead/domain/schemas/auth';
 import { languageSchema, nameSchema, type Language, type TempUnit } from '@fanstead/domain/schemas/common';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { z } from 'zod';
 import { ApiError } from '@/services/apiError';
 import { parseDecimal } from '@/utils/parseDecimal';
