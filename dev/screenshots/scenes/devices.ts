@@ -28,6 +28,22 @@ export const scenes: Scene[] = [
   { name: 'sprinkler', open: (context) => openDevice(context, 'West soaker line') },
   { name: 'sensor', open: (context) => openDevice(context, 'West sensor') },
   {
+    name: 'chart-cursor',
+    async open(context) {
+      const { page, t, tapText, scrollToText } = context;
+      await openDevice(context, 'West sensor');
+      await tapText(t('chart.ranges.30d'));
+      await scrollToText(t('deviceMetrics.temperature'));
+      await scrollToText('fs-sensor-west');
+      // The plot has no accessible name, so the pointer is positioned relative to its legend.
+      await page
+        .getByText(t('deviceMetrics.temperature'))
+        .last()
+        .hover({ position: { x: 60, y: 140 }, force: true });
+      await page.mouse.down();
+    },
+  },
+  {
     name: 'lock',
     async open(context) {
       await openDevice(context, 'Alley fan 3');

@@ -11,7 +11,7 @@ const VARIANT_STYLES = {
   strong: { fontFamily: fontFamilies.medium, fontSize: 16, lineHeight: 23 },
   heading: { fontFamily: fontFamilies.semibold, fontSize: 18, lineHeight: 25 },
   title: { fontFamily: fontFamilies.semibold, fontSize: 25, lineHeight: 34 },
-  figure: { fontFamily: fontFamilies.bold, fontSize: 60, lineHeight: 72 },
+  figure: { fontFamily: fontFamilies.bold, fontSize: 60, lineHeight: 84 },
 } satisfies Record<string, TextStyle>;
 
 type TextVariant = keyof typeof VARIANT_STYLES;

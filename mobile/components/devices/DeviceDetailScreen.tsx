@@ -5,18 +5,13 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { EmptyState } from '@/components/common/EmptyState';
-import { IconButton } from '@/components/common/IconButton';
-import { QueryState } from '@/components/common/QueryState';
+import { EditButton } from '@/components/common/EditButton';
+import { RecordState } from '@/components/common/RecordState';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { NoResultsIllustration } from '@/components/illustrations/NoResultsIllustration';
 import { useBarn } from '@/hooks/useBarn';
-import { useIsOnline } from '@/hooks/useConnection';
 import { useDevice } from '@/hooks/useDevices';
-import { usePermission } from '@/hooks/usePermission';
 import type { ScreenProps } from '@/navigation/types';
-import { DetailSkeleton } from '@/skeletons/DetailSkeleton';
 import { CommandHistory } from './detail/CommandHistory';
 import { ControlCard } from './detail/ControlCard';
 import { DeviceMetrics } from './detail/DeviceMetrics';
@@ -57,31 +52,24 @@ function DeviceDetail({ device, species }: { device: Device; species?: Species }
 export function DeviceDetailScreen({ route, navigation }: ScreenProps<'DeviceDetail'>): ReactElement {
   const { deviceId } = route.params;
   const { t } = useTranslation();
-  const isAdmin = usePermission('manage');
-  const isOnline = useIsOnline();
   const deviceQuery = useDevice(deviceId);
-  const barn = useBarn(deviceQuery.data?.barnId);
-
-  const editButton = isAdmin && deviceQuery.data && (
-    <IconButton
-      icon="pencil"
-      label={t('devices.edit')}
-      disabled={!isOnline}
-      onPress={() => navigation.navigate('DeviceForm', { deviceId })}
-    />
-  );
+  const device = deviceQuery.data ?? undefined;
+  const barn = useBarn(device?.barnId);
 
   return (
-    <Screen live title={deviceQuery.data?.name} subtitle={barn?.name} headerAction={editButton}>
-      <QueryState query={deviceQuery} skeleton={<DetailSkeleton />}>
-        {(device) =>
-          device === null ? (
-            <EmptyState illustration={NoResultsIllustration} message={t('devices.deleted')} />
-          ) : (
-            <DeviceDetail key={device.id} device={device} species={barn?.species} />
-          )
-        }
-      </QueryState>
+    <Screen
+      live
+      title={device?.name}
+      subtitle={barn?.name}
+      headerAction={
+        device && (
+          <EditButton label={t('devices.edit')} onPress={() => navigation.navigate('DeviceForm', { deviceId })} />
+        )
+      }
+    >
+      <RecordState query={deviceQuery} record={device}>
+        {(record) => <DeviceDetail key={deviceId} device={record} species={barn?.species} />}
+      </RecordState>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { formatMainValue, markEstimate } from './deviceTexts';
 interface LiveValue {
   /** A fan's RPM (without one, its speed), a valve's position or a sensor's temperature. */
   text: string;
-  /** The speed that goes with an RPM, or a sensor's humidity. */
+  /** The speed that goes with an RPM, the end of a valve's run, or a sensor's humidity. */
   detail: string | null;
   /** Also true for an offline device. */
   isStale: boolean;
@@ -26,6 +26,13 @@ export function useLiveValue(device: Device): LiveValue {
   }
   if (device.type === 'sensor' && state !== null && state.humidityPct !== null) {
     return { text: mainText, detail: formatter.formatPercent(state.humidityPct), isStale };
+  }
+  if (device.type === 'sprinkler' && state?.on && device.valveCloseAt !== null) {
+    return {
+      text: mainText,
+      detail: t('devices.openUntil', { time: formatter.formatTime(device.valveCloseAt) }),
+      isStale,
+    };
   }
   return { text: mainText, detail: null, isStale };
 }

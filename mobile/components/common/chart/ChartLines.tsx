@@ -46,6 +46,7 @@ export function ChartLines({ lines, width }: { lines: ChartLine[]; width: number
         endOpacity1={0.02}
         thickness={2}
         dataPointsRadius={2}
+        overflowBottom={2}
         width={width}
         height={PLOT_HEIGHT}
         spacing={width / firstLine.values.length}

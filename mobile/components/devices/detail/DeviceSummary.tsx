@@ -35,7 +35,7 @@ export function DeviceSummary({ device }: { device: Device }): ReactElement {
   const isStale = useDeviceFreshness(device) !== 'fresh';
   return (
     <>
-      <View className="items-center gap-1">
+      <View className="items-center">
         <DevicePicture device={device} size={PICTURE_SIZE} />
         <MainFigure value={formatMainValue(device, state, t, formatter)} muted={isStale} />
         <View className="flex-row flex-wrap justify-center gap-1.5">

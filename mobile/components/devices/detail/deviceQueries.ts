@@ -4,6 +4,7 @@ import type { Reading } from '@fanstead/domain/schemas/reading';
 import { SECOND_MS } from '@fanstead/domain/time';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '@/hooks/useApi';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import {
   deleteOverride,
   fetchLatestCommands,
@@ -39,11 +40,7 @@ export function useResumeAutomatic(deviceId: string): UseMutationResult<unknown,
 
 /** The mutation's variable is the note. */
 export function useLockDevice(deviceId: string): UseMutationResult<unknown, Error, string> {
-  const api = useApi();
-  return useMutation({
-    mutationFn: (note) => lockDevice(api, deviceId, note),
-    meta: { invalidates: ['devices'], showsErrorInline: true },
-  });
+  return useApiMutation(['devices'], (api, note) => lockDevice(api, deviceId, note));
 }
 
 export function useUnlockDevice(deviceId: string): UseMutationResult<unknown, Error, void> {
