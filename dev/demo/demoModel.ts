@@ -1,4 +1,4 @@
-import { findMetRule } from '@fanstead/domain/programs/rules';
+import { findRuleWithHysteresis } from '@fanstead/domain/programs/rules';
 import { formatTimestamp, HOUR_MS, MINUTE_MS } from '@fanstead/domain/time';
 import { advanceBarn, commandDevices, createBarnModel, type BarnModel } from '../simulator/barnModel';
 import type { DeviceReport } from '../simulator/barnSimulation';
@@ -7,6 +7,8 @@ import type { DemoBarn, DemoDevice, DemoProgram } from './demoTypes';
 
 /** The longest interval that leaves no gap in the energy figures. */
 export const HISTORY_INTERVAL_MS = 5 * MINUTE_MS;
+
+export const DEMO_HYSTERESIS_C = 1;
 
 /** Long enough for the barn climate to reach its equilibrium. */
 const WARM_UP_MS = HOUR_MS;
@@ -17,8 +19,13 @@ function listHardwareIds(devices: DemoDevice[]): string[] {
 
 /** Approximates the server's control for the time before the server ran. */
 function applyProgram(barn: BarnModel, { group, rules }: DemoProgram): BarnModel {
-  const speedPct = findMetRule(rules, barn.climate.tempC)?.speedPct ?? 0;
-  return commandDevices(barn, listHardwareIds(group.fans), { action: 'setSpeed', value: speedPct });
+  const hardwareIds = listHardwareIds(group.fans);
+  const fan = barn.devices
+    .filter((device) => device.type === 'fan')
+    .find(({ hardwareId }) => hardwareId === hardwareIds[0]);
+  const previousThresholdC = rules.find(({ speedPct }) => speedPct === fan?.speedPct)?.thresholdC ?? null;
+  const rule = findRuleWithHysteresis(rules, barn.climate.tempC, DEMO_HYSTERESIS_C, previousThresholdC);
+  return commandDevices(barn, hardwareIds, { action: 'setSpeed', value: rule?.speedPct ?? 0 });
 }
 
 function advanceInterval(barn: BarnModel, programs: DemoProgram[]): BarnModel {

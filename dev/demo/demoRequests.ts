@@ -3,6 +3,7 @@ import type { Device } from '@fanstead/domain/schemas/device';
 import type { DeviceRequest } from '@fanstead/domain/schemas/deviceSetup';
 import type { ProgramRequest } from '@fanstead/domain/schemas/program';
 import sharp from 'sharp';
+import { DEMO_HYSTERESIS_C } from './demoModel';
 import type { DemoDevice, DemoProgram } from './demoTypes';
 import { PLAN_HEIGHT_PX, PLAN_WIDTH_PX } from './plans/planElements';
 
@@ -47,9 +48,9 @@ export function createProgramRequest(
   targetGroupId: string,
   barnDevices: StoredDevice[],
 ): ProgramRequest {
-  const { name, rules, schedule } = program;
+  const { name, rules, options } = program;
   const sensorIds = barnDevices.filter(({ type }) => type === 'sensor').map(({ id }) => id);
-  const request = { name, targetGroupId, targetFanIds: [], sensorIds, rules, schedule, hysteresisC: 1 };
+  const request = { name, targetGroupId, sensorIds, rules, hysteresisC: DEMO_HYSTERESIS_C, ...options };
   if (program.sprinkler === undefined) return request;
   const { valves, ...timing } = program.sprinkler;
   const [deviceId, ...additionalDeviceIds] = findDeviceIds(valves, barnDevices);

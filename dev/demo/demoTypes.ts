@@ -1,6 +1,6 @@
 import type { Species } from '@fanstead/domain/schemas/barn';
 import type { Role } from '@fanstead/domain/schemas/common';
-import type { Program, Rule, Schedule } from '@fanstead/domain/schemas/program';
+import type { Program, ProgramRequest, Rule } from '@fanstead/domain/schemas/program';
 import type { Site } from '../simulator/climateModel';
 import type { DeviceModel } from '../simulator/deviceModel';
 import type { DemoLogin } from './demoLogins';
@@ -25,7 +25,7 @@ export interface DemoProgram {
   state: Program['state'];
   group: DemoGroup;
   rules: Rule[];
-  schedule?: Schedule;
+  options?: Pick<ProgramRequest, 'schedule' | 'minimumVentilation' | 'failSafeSpeedPct'>;
   sprinkler?: { valves: DemoDevice[]; aboveC: number; runMin: number; cooldownMin: number };
 }
 

@@ -2,13 +2,11 @@ import { DAY_MS, formatTimestamp } from '@fanstead/domain/time';
 import type { ServerContext } from '@fanstead/server/context';
 import type { Database } from '@fanstead/server/database/connection';
 import { createIngest } from '@fanstead/server/features/telemetry/ingest';
-import { findControllerByCredential } from '@fanstead/server/mqtt/credentialRepository';
+import { findCredentialsByUsername } from '@fanstead/server/mqtt/credentialRepository';
 import type { ControllerIdentity } from '@fanstead/server/mqtt/drivers/driver';
-import { hashSecret } from '@fanstead/server/secrets';
 import { sql } from 'kysely';
 import { waitUntil } from '../launcher/waitUntil';
 import { DEMO_BARNS } from './demoCompanies';
-import { getControllerCredentials } from './demoControllers';
 import { HISTORY_INTERVAL_MS, simulateHistory } from './demoModel';
 import type { DemoBarn } from './demoTypes';
 
@@ -33,10 +31,18 @@ async function findStoredIntervals(database: Database, controllerId: string): Pr
   return new Set(rows.map(({ intervalStart }) => intervalStart));
 }
 
-async function findHistoryTarget(database: Database, barn: DemoBarn): Promise<HistoryTarget[]> {
-  const { username, password } = getControllerCredentials(barn);
-  const controller = await findControllerByCredential(database, username, hashSecret(password));
-  return controller ? [{ barn, controller, storedIntervals: await findStoredIntervals(database, controller.id) }] : [];
+async function findHistoryTargets(database: Database): Promise<HistoryTarget[]> {
+  const controllers = await findCredentialsByUsername(
+    database,
+    DEMO_BARNS.map((barn) => barn.controllerUsername),
+  );
+  const targets: HistoryTarget[] = [];
+  for (const barn of DEMO_BARNS) {
+    const controller = controllers.get(barn.controllerUsername);
+    if (controller)
+      targets.push({ barn, controller, storedIntervals: await findStoredIntervals(database, controller.id) });
+  }
+  return targets;
 }
 
 /**
@@ -45,7 +51,7 @@ async function findHistoryTarget(database: Database, barn: DemoBarn): Promise<Hi
  */
 export async function fillHistory(context: ServerContext, signal?: AbortSignal): Promise<void> {
   const ingest = createIngest(context);
-  const targets = (await Promise.all(DEMO_BARNS.map((barn) => findHistoryTarget(context.database, barn)))).flat();
+  const targets = await findHistoryTargets(context.database);
   const endMs = Math.floor(context.clock.getTimeMs() / HISTORY_INTERVAL_MS) * HISTORY_INTERVAL_MS;
   for (let dayNumber = 1; dayNumber <= HISTORY_DAY_COUNT && !signal?.aborted; dayNumber += 1) {
     const startMs = endMs - dayNumber * DAY_MS;

@@ -14,6 +14,7 @@ import { createLiveModel } from './demoModel';
 import type { DemoCompany } from './demoTypes';
 import { insertCompany, insertUsers } from './seedAccounts';
 import { seedAutomation, seedBarn } from './seedBarn';
+import { seedPastAlarms } from './seedPastAlarms';
 
 // The demo is set up in the past, so the offline fan's only report is already old at the first start.
 const setupClock: Clock = { ...systemClock, getTimeMs: () => Date.now() - 2 * HOUR_MS };
@@ -48,6 +49,7 @@ export async function seedDemo(environment: DevEnvironment): Promise<void> {
     const server = await startDevServer(services, environment, { clock: setupClock });
     await insertUsers(server.context.database, formatTimestamp(setupClock.getTimeMs()));
     for (const company of DEMO_COMPANIES) await seedCompany(services, server, company);
+    await seedPastAlarms(server.context.database, setupClock.getTimeMs());
   } finally {
     await services.stop();
   }

@@ -132,7 +132,7 @@ describe.each([
 
   it('raises an alarm for the faulted fan', async () => {
     await expect
-      .poll(async () => alarmSchema.array().parse((await api.get('/alarms?kind=fault')).body))
+      .poll(async () => alarmSchema.array().parse((await api.get('/alarms?kind=fault&status=active')).body))
       .toMatchObject([{ params: { subjectName: 'Alley fan 3', fault: 'Motor overheated' }, clearedAt: null }]);
   });
 

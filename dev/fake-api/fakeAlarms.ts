@@ -1,19 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { getAlarmStatus } from '@fanstead/domain/alarms/alarmStatus';
 import { evaluateAlarms } from '@fanstead/domain/alarms/evaluateAlarms';
-import type { Alarm, AlarmQuery, AlarmStatus } from '@fanstead/domain/schemas/alarm';
+import type { Alarm, AlarmQuery } from '@fanstead/domain/schemas/alarm';
 import { formatTimestamp } from '@fanstead/domain/time';
 import { formatAlarmMessage } from '@fanstead/server/features/alarms/alarmText';
 import { listByBarn, type FakeCompany } from './fakeCompany';
 import { listActivePrograms } from './fakePrograms';
 
-function hasStatus({ clearedAt, ackAt }: Alarm, status: AlarmStatus): boolean {
-  const isResolved = clearedAt !== null && ackAt !== null;
-  return { active: clearedAt === null, unresolved: !isResolved, resolved: isResolved }[status];
-}
-
 export function listAlarms(company: FakeCompany, { barnId, kind, status }: Partial<AlarmQuery>): Alarm[] {
   return listByBarn(company.alarms, barnId).filter(
-    (alarm) => (!kind || alarm.kind === kind) && (!status || hasStatus(alarm, status)),
+    (alarm) => (!kind || alarm.kind === kind) && (!status || getAlarmStatus(alarm) === status),
   );
 }
 

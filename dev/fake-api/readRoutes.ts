@@ -63,7 +63,6 @@ export const READ_ROUTES: Record<string, (request: CompanyRequest) => unknown> =
   '/programs': ({ company }) => sortByName(company.programs.list()),
   '/alarms': ({ company, query }) =>
     selectPage(listAlarms(company, alarmQuerySchema.parse(query)), query, ({ raisedAt }) => raisedAt),
-  '/alarms/count': ({ company }) => ({ activeAlarmCount: countActiveAlarms(company) }),
   '/dashboard': ({ company, query }) => getDashboard(company, dashboardQuerySchema.parse(query)),
   // The fake has neither MQTT nor mail.
   '/controllers': () => [],

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import type { Session } from '@fanstead/domain/schemas/auth';
 import type { Language } from '@fanstead/domain/schemas/common';
 import type { Browser, Page, Request, ViewportSize } from 'playwright-core';
@@ -93,8 +94,12 @@ async function loadApp(page: Page, previewUrl: string): Promise<void> {
     throw new UsageError(`The preview did not load: ${error.message.split('\n')[0]}`);
   });
   if (!bundle.ok()) {
-    const { message } = await (await page.request.get(bundle.url())).json();
-    throw new UsageError(`Metro could not bundle the app: ${message}`);
+    // Chromium discards the body of a failed script, so the error is requested again. An edit may have fixed it since.
+    const response = await page.request.get(bundle.url(), { timeout: COLD_BUNDLE_TIMEOUT_MS });
+    if (response.ok()) return loadApp(page, previewUrl);
+    throw new UsageError(
+      `Metro could not bundle the app: ${stripVTControlCharacters((await response.json()).message)}`,
+    );
   }
   await page.locator('#root > *').first().waitFor({ state: 'attached' });
 }

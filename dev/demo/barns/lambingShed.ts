@@ -36,13 +36,19 @@ export const LAMBING_SHED: DemoBarn = {
   discoveredDevices: [],
   groups: [penFans],
   programs: [
-    { name: 'Ewe pen airing', state: 'active', group: penFans, rules: [{ thresholdC: 16, speedPct: 100 }] },
+    {
+      name: 'Ewe pen airing',
+      state: 'active',
+      group: penFans,
+      rules: [{ thresholdC: 16, speedPct: 100 }],
+      options: { minimumVentilation: { speedPct: 100, runMin: 2, intervalMin: 10 }, failSafeSpeedPct: 100 },
+    },
     {
       name: 'Daytime airing',
       state: 'draft',
       group: penFans,
       rules: [{ thresholdC: 22, speedPct: 100 }],
-      schedule: { days: [1, 2, 3, 4, 5, 6, 7], start: '06:00', end: '20:00' },
+      options: { schedule: { days: [1, 2, 3, 4, 5, 6, 7], start: '06:00', end: '20:00' } },
     },
   ],
 };
