@@ -2,11 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createApiClient } from '../testing/apiClient';
-import { createPlanUpload, createPopulatedCompany } from '../testing/routeAccess/populatedCompany';
+import { createPopulatedCompany } from '../testing/routeAccess/populatedCompany';
+import {
+  fillRequestTemplate,
+  getRequestTemplates,
+  PLACEHOLDER_PATTERN,
+  sendRouteRequest,
+} from '../testing/routeAccess/requestTemplates';
 import { CALLER_NAMES, ROUTE_EXPECTATIONS } from '../testing/routeAccess/routeExpectations';
 import { startTestServer } from '../testing/testServer';
 
-const PLACEHOLDER_PATTERN = /(?<=["/=]):([a-zA-Z]+)(?=["/?&])/g;
 const REFUSAL_BY_CALLER = {
   anonymous: '401 unauthenticated',
   outsider: '403 notMember',
@@ -95,9 +100,9 @@ describe('route expectations', () => {
   });
 });
 
-describe.each(Object.entries(ROUTE_EXPECTATIONS))('%s', (route, { permitted, status, bodies = [undefined], query }) => {
+describe.each(Object.entries(ROUTE_EXPECTATIONS))('%s', (route, { permitted, status }) => {
   const [method, path] = route.split(' ');
-  const templates = bodies.map((body) => JSON.stringify({ url: query ? `${path}?${query}` : path, body }));
+  const templates = getRequestTemplates(route);
   const placeholders = templates.flatMap((template) =>
     [...template.matchAll(PLACEHOLDER_PATTERN)].map((match) => ({
       template,
@@ -112,12 +117,8 @@ describe.each(Object.entries(ROUTE_EXPECTATIONS))('%s', (route, { permitted, sta
       method === 'GET' || permitted.includes('outsider') ? readOnlyCompany : await createPopulatedCompany(server);
   });
 
-  /** Sends `template` with the ids of `company`, except for the placeholders in `idsByOffset`. */
-  function sendRequest(api, template, idsByOffset = {}) {
-    const { url, body } = JSON.parse(
-      template.replace(PLACEHOLDER_PATTERN, (_match, name, offset) => idsByOffset[offset] ?? company.records[name].id),
-    );
-    return api.request(method, url, route === 'POST /floors/:floor/plan' ? createPlanUpload() : body);
+  function sendRequest(api, template, idsByOffset) {
+    return sendRouteRequest(api, route, fillRequestTemplate(template, company.records, idsByOffset));
   }
 
   it.each(placeholders)("treats another company's $recordName as missing", async ({ template, recordName, offset }) => {

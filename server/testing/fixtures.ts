@@ -34,6 +34,7 @@ export interface TestMember extends Row<'users'> {
   /** Sends `X-Company-Id` and a token that is valid at the clock's current time. */
   api: ApiClient;
   createAccessToken(): Promise<string>;
+  createHeaders(): Promise<Record<string, string>>;
 }
 
 function getTimestamp(server: FixtureServer): string {
@@ -71,11 +72,18 @@ export async function createMember(
     return signAccessToken(server.context, sessionId);
   }
 
-  const api = createApiClient(server, async () => ({
-    Authorization: `Bearer ${await createAccessToken()}`,
-    'X-Company-Id': companyId,
-  }));
-  return { ...user, companyId, sessionId, api, createAccessToken };
+  async function createHeaders(): Promise<Record<string, string>> {
+    return { Authorization: `Bearer ${await createAccessToken()}`, 'X-Company-Id': companyId };
+  }
+
+  return {
+    ...user,
+    companyId,
+    sessionId,
+    api: createApiClient(server, createHeaders),
+    createAccessToken,
+    createHeaders,
+  };
 }
 
 export async function createBarn(
