@@ -5,7 +5,10 @@ import { hash } from '@node-rs/argon2';
 export { createApiClient } from '@fanstead/server/testing/apiClient';
 export * from '@fanstead/server/testing/fixtures';
 export { getMailedCode, getMails } from '@fanstead/server/testing/testAccounts';
+export { createProgramFarm } from '@fanstead/server/testing/programFarm';
+export { connectTestController } from '@fanstead/server/testing/testController';
 export { createTestFarm } from '@fanstead/server/testing/testFarm';
+export * from '@fanstead/server/testing/testPlans';
 export { startTestServer } from '@fanstead/server/testing/testServer';
 
 /** Stores a hash with the lowest cost, so that a sign-in takes a millisecond. */

@@ -16,6 +16,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/types';
 import { createDevice, deleteDevice, updateDevice } from '@/services/deviceSetupApi';
 import type { QueryName } from '@/services/query/queryClient';
+import { DiscoveredUnitPicker } from './DiscoveredUnitPicker';
 import { FanRatingFields } from './FanRatingFields';
 
 const AFFECTED_QUERIES: QueryName[] = ['devices', 'discovered-devices', 'barns', 'groups'];
@@ -88,6 +89,12 @@ function DeviceForm({ device, barnId }: { device?: Device; barnId?: string }): R
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
+      />
+      <DiscoveredUnitPicker
+        type={form.values.type}
+        onSelect={({ hardwareId, speedControl }) =>
+          void form.setValues({ ...form.values, hardwareId, speedControl: speedControl ?? true })
+        }
       />
       <BarnField hint={isMoved ? `${t('deviceSetup.moveHint')} ${groupLossWarning}` : undefined} />
       {form.values.type === 'fan' && (

@@ -33,7 +33,7 @@ export const FanResultRow = memo(function FanResultRow({
     ? (getFailureMessage(command) ?? t('commandHistory.superseded'))
     : t(`groups.result.${status}`);
   return (
-    <View accessible className="flex-row gap-2">
+    <View accessible role="listitem" className="flex-row gap-2">
       <View className="h-6 w-6 items-center justify-center">
         <ResultSymbol command={command} />
       </View>

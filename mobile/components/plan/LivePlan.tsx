@@ -1,6 +1,6 @@
 import type { Device } from '@fanstead/domain/schemas/device';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { usePlatform } from '@/hooks/usePlatform';
 import { selectPlacedDevices } from './markerLayout';
 import { PlanCanvas } from './PlanCanvas';
@@ -21,13 +21,12 @@ export function LivePlan({ floorId, devices, ...canvasProps }: LivePlanProps): R
   const navigation = useNavigation();
   const { playHaptic } = usePlatform();
   const placedDevices = useMemo(() => selectPlacedDevices(devices, floorId), [devices, floorId]);
-  const openDevice = useCallback(
-    (_position: Position, deviceId: string | null) => {
-      if (deviceId === null) return;
-      playHaptic('selection');
-      navigation.navigate('DeviceDetail', { deviceId });
-    },
-    [navigation, playHaptic],
-  );
+
+  function openDevice(_position: Position, deviceId: string | null): void {
+    if (deviceId === null) return;
+    playHaptic('selection');
+    navigation.navigate('DeviceDetail', { deviceId });
+  }
+
   return <PlanCanvas {...canvasProps} devices={placedDevices} onTap={openDevice} />;
 }

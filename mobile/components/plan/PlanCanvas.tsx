@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -14,6 +14,15 @@ const VIEWPORT_STYLE: ViewStyle = { flex: 1, overflow: 'hidden', backgroundColor
 
 // The image and the markers are centered and then moved by transforms. A right-to-left layout mirrors neither.
 const LAYER_STYLE: ViewStyle = { flex: 1, alignItems: 'center', justifyContent: 'center' };
+
+/** Returns a handler with a stable identity, so that a new `onTap` does not render every marker. */
+function useMarkerActivation(onTap: PlanGestureOptions['onTap']): (device: PlacedDevice) => void {
+  const onTapRef = useRef(onTap);
+  useEffect(() => {
+    onTapRef.current = onTap;
+  });
+  return useCallback(({ id, posX, posY }) => onTapRef.current({ posX, posY }, id), []);
+}
 
 interface PlanCanvasProps extends PlanGestureOptions {
   planImageUrl: string;
@@ -40,13 +49,13 @@ export function PlanCanvas({
     () => calculateLabelVisibility(devices, layout.plan, settledScale),
     [devices, layout.plan, settledScale],
   );
-  const activateMarker = useCallback(({ id, posX, posY }: PlacedDevice) => onTap({ posX, posY }, id), [onTap]);
+  const activateMarker = useMarkerActivation(onTap);
   const hasImageFailed = failedImageUrl === planImageUrl;
 
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View ref={viewRef} testID="plan-viewport" collapsable={false} onLayout={handleLayout} style={VIEWPORT_STYLE}>
+        <View ref={viewRef} testID="plan-viewport" onLayout={handleLayout} style={VIEWPORT_STYLE}>
           <Animated.View style={[LAYER_STYLE, panStyle]}>
             {!hasImageFailed && (
               <PlanImage

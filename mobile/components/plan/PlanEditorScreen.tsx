@@ -106,7 +106,7 @@ export function PlanEditorScreen({ route, navigation }: ScreenProps<'PlanEditor'
       )}
       <View pointerEvents={isSaving ? 'none' : 'auto'} className="flex-1">
         <RecordState query={barnsQuery} record={floor}>
-          {(record) => <EditablePlan floor={record} editor={editor} />}
+          {(record) => <EditablePlan key={record.planImageUrl} floor={record} editor={editor} />}
         </RecordState>
       </View>
       <DiscardGuard enabled={hasChanges && !isSaving} />

@@ -30,7 +30,7 @@ export function UnplacedTray({
   function renderDevice({ item: device }: { item: Device }): ReactElement {
     const isSelected = selectedIds.includes(device.id);
     const chip = (
-      <View collapsable={false}>
+      <View>
         <Touchable
           accessibilityLabel={t('plan.unplacedDevice', { name: device.name })}
           aria-selected={isSelected}

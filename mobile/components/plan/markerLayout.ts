@@ -4,7 +4,7 @@ import { MAX_SCALE, type Position, type Size } from './planGeometry';
 const MARKER_SIZE = 30;
 const COMPACT_MARKER_SIZE = 20;
 const MAX_FULL_SIZE_MARKER_COUNT = 40;
-const LABEL_SIZE: Size = { width: 56, height: 15 };
+const LABEL_SIZE: Size = { width: 48, height: 15 };
 
 export type PlacedDevice = Device & Position;
 

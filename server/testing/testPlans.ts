@@ -1,0 +1,15 @@
+import sharp from 'sharp';
+import type { Sharp } from 'sharp';
+import type { ApiResponse } from './apiClient';
+import type { TestFarm } from './testFarm';
+
+export function createBlankImage(width: number, height: number): Sharp {
+  return sharp({ create: { width, height, channels: 3, background: 'white' } });
+}
+
+/** Uploads `file` as the plan of the farm's floor. */
+export function uploadPlan({ admin, barn }: TestFarm, file: Buffer, fieldName = 'image'): Promise<ApiResponse> {
+  const formData = new FormData();
+  formData.append(fieldName, new Blob([new Uint8Array(file)]), 'plan.png');
+  return admin.api.post(`/floors/${barn.floorId}/plan`, formData);
+}
