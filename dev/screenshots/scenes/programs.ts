@@ -59,7 +59,13 @@ export const scenes: Scene[] = [
       await tapText(t('common.next'));
     },
   },
-  { name: 'editorOptions', open: (context) => openEditor(context, 'options') },
+  {
+    name: 'editorOptions',
+    async open(context) {
+      await openEditor(context, 'options');
+      await context.tapText(context.t('programs.schedule'));
+    },
+  },
   {
     name: 'testTemperature',
     open: (context) => runTest(context, () => context.fillField(context.t('programTest.temperature'), '27')),

@@ -1,5 +1,5 @@
+import type { TemplateName } from '@fanstead/domain/programs/programTemplates';
 import { ProgramEditorScreen } from '@/components/programs/editor/ProgramEditorScreen';
-import type { TemplateName } from '@/components/programs/editor/programTemplates';
 import { ProgramTemplateScreen } from '@/components/programs/editor/ProgramTemplateScreen';
 import { ProgramDetailScreen } from '@/components/programs/ProgramDetailScreen';
 import { ProgramTestScreen } from '@/components/programs/simulation/ProgramTestScreen';

@@ -73,13 +73,24 @@ export function ProgramEditor({ program, template, onSaved }: ProgramEditorProps
         <View className="mt-auto gap-3 pt-4">
           {isBlocked && <Notice tone="danger" message={t('programEditor.checkFields')} />}
           {saveMutation.error && <Notice tone="danger" message={describeRequestError(saveMutation.error)} />}
-          {!isLastStep && (
-            <Button
-              label={t('common.next')}
-              variant={program ? 'outline' : 'primary'}
-              onPress={() => openStep(stepIndex + 1)}
-            />
-          )}
+          <View className="flex-row gap-3">
+            {stepIndex > 0 && (
+              <Button
+                label={t('common.back')}
+                variant="cancel"
+                className="flex-1"
+                onPress={() => openStep(stepIndex - 1)}
+              />
+            )}
+            {!isLastStep && (
+              <Button
+                label={t('common.next')}
+                variant={program ? 'outline' : 'primary'}
+                className="flex-1"
+                onPress={() => openStep(stepIndex + 1)}
+              />
+            )}
+          </View>
           {(isLastStep || program) && (
             <Button
               label={isActive ? t('programEditor.saveAndActivate') : t('common.save')}

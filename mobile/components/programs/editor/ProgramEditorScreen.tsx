@@ -1,3 +1,4 @@
+import { PROGRAM_TEMPLATES } from '@fanstead/domain/programs/programTemplates';
 import type { Program } from '@fanstead/domain/schemas/program';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -10,7 +11,6 @@ import { useFanGroups } from '@/hooks/useFanGroups';
 import type { ScreenProps } from '@/navigation/types';
 import { usePrograms } from '../usePrograms';
 import { ProgramEditor } from './ProgramEditor';
-import { PROGRAM_TEMPLATES } from './programTemplates';
 
 export function ProgramEditorScreen({ route, navigation }: ScreenProps<'ProgramEditor'>): ReactElement {
   const { programId, templateName = 'empty' } = route.params;

@@ -1,3 +1,4 @@
+import { TEMPLATE_NAMES, type TemplateName } from '@fanstead/domain/programs/programTemplates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
@@ -8,7 +9,6 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { BarnIllustration } from '@/components/illustrations/BarnIllustration';
 import { ProgramIllustration } from '@/components/illustrations/ProgramIllustration';
 import type { ScreenProps } from '@/navigation/types';
-import { TEMPLATE_NAMES, type TemplateName } from './programTemplates';
 
 const TEMPLATE_PICTURES: Record<TemplateName, ReactElement> = {
   empty: <ProgramIllustration size={56} />,

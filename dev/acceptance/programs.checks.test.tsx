@@ -1,0 +1,117 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField, openTab, pressButton, pressText } from './support/actions';
+import { startSignedIn } from './support/phone';
+import { backend, createFarm, server } from './support/server';
+
+let farm: Awaited<ReturnType<typeof backend.createProgramFarm>>;
+
+beforeEach(async () => {
+  farm = await backend.createProgramFarm(server, await createFarm());
+});
+
+async function openPrograms(role: 'admin' | 'operator', tempUnit: 'C' | 'F' = 'C') {
+  await startSignedIn(await backend.createMember(server, farm.companyId, role, { tempUnit }));
+  await openTab('Programs');
+}
+
+async function runTest(temperature: string) {
+  await pressButton('Test');
+  await fillField('Average temperature', temperature);
+  await pressButton('Run test');
+  await screen.findByText('Test passed');
+}
+
+async function fetchPrograms() {
+  return (await farm.admin.api.get('/programs')).body;
+}
+
+test('check 7: a test at 27 °C shows "Set 50 %" for every target and sends no command', async () => {
+  const secondFan = await farm.addDevice({ name: 'Fan 2' }, { speedPct: 50 });
+  await farm.addProgram({ targetFanIds: [farm.fan.id, secondFan.id] });
+  await openPrograms('operator');
+  await pressText('Cooling');
+
+  await runTest('27');
+
+  expect(screen.getAllByText('Set 50 %')).toHaveLength(2);
+  expect(await farm.controller.takeCommands()).toEqual([]);
+});
+
+test('check 8: after an edit, Activate is disabled until a new test passes', async () => {
+  await farm.addTestedProgram();
+  await openPrograms('admin');
+  await pressText('Cooling');
+  await screen.findByRole('button', { name: 'Activate', disabled: false });
+
+  await pressButton('Edit program');
+  await fillField('Name', 'Edited');
+  await pressButton('Save');
+
+  await screen.findByText('Draft');
+  expect(screen.getByRole('button', { name: 'Activate' })).toBeDisabled();
+  await runTest('27');
+  await pressButton('Activate');
+  expect(await screen.findByText('Active')).toBeOnTheScreen();
+});
+
+test('check 9: activating a second program on a fan is refused and names the first', async () => {
+  await farm.addActiveProgram({ name: 'Day' });
+  await farm.addTestedProgram({ name: 'Night' });
+  await openPrograms('operator');
+
+  fireEvent.press(await screen.findByRole('switch', { name: 'Enable Night', disabled: false }));
+
+  expect(await screen.findByText('“Fan 1” is already controlled by the active program “Day”.')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Enable Night' })).not.toBeChecked();
+});
+
+test('the editor stores a program from a template with a threshold typed in °F', async () => {
+  await openPrograms('admin', 'F');
+  await pressButton('New program');
+  await pressText('Winter minimum ventilation');
+
+  for (const [picker, option] of Object.entries({ Fans: 'Fan 1', Sensors: 'Probe 1' })) {
+    await pressButton(picker);
+    await pressText(option);
+    await pressButton('Done');
+  }
+  await pressButton('Next');
+  await fillField('Rule 3: temperature', '80,6');
+  await pressButton('Next');
+  await pressButton('Save');
+
+  expect(await screen.findByText('From 80.6 °F')).toBeOnTheScreen();
+  expect(await fetchPrograms()).toMatchObject([
+    {
+      rules: [{ thresholdC: 12 }, { thresholdC: 16 }, { thresholdC: 27 }],
+      hysteresisC: 1,
+      minimumVentilation: { runMin: 2 },
+    },
+  ]);
+});
+
+describe('editing an active program', () => {
+  beforeEach(async () => {
+    await farm.addActiveProgram();
+    await openPrograms('admin');
+    await pressText('Cooling');
+    await pressButton('Edit program');
+    await fillField('Name', 'Edited');
+  });
+
+  test('the primary action keeps it active', async () => {
+    await pressButton('Save, test and activate');
+
+    await screen.findByText('Edited');
+    expect(await fetchPrograms()).toMatchObject([{ state: 'active', version: 2 }]);
+  });
+
+  test('"Save as draft" names the fans before it ends the control', async () => {
+    await pressButton('Save as draft');
+    await screen.findByText(/no longer follow the temperature: Fan 1\./);
+    await pressButton('Save as draft');
+
+    await screen.findByText('Edited');
+    expect(await fetchPrograms()).toMatchObject([{ state: 'draft', version: 2 }]);
+  });
+});
