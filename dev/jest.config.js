@@ -14,6 +14,13 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+// These need no Babel plugin. With an empty cache, esbuild halves the time until the first test starts.
+const PLAIN_MODULE_DIRECTORIES = [
+  '@react-navigation/[^/]+/lib',
+  'react-native-(reanimated|svg|screens|gesture-handler|toast-message)/lib',
+  '(react-native-gifted-charts|gifted-charts-core|immer|react-redux)/dist',
+];
+
 function createProject(platform, testMatch) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
@@ -26,6 +33,8 @@ function createProject(platform, testMatch) {
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/acceptance/support/configureJest.ts'],
     transform: {
+      [`/node_modules/(${PLAIN_MODULE_DIRECTORIES.join('|')})/.+\\.js$`]:
+        '<rootDir>/dev/acceptance/support/esbuildTransformer.js',
       ...preset.transform,
       [SOURCE_FILE_PATTERN]: [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }],
     },
