@@ -6,13 +6,15 @@ const MAILED = { lastMailedAt: '2027-07-05T10:01:00Z' };
 const ACKNOWLEDGED = { ...MAILED, ackAt: '2027-07-05T10:05:00Z' };
 
 function createAlarm(kind, overrides = {}) {
-  return { kind, raisedAt: RAISED_AT, ackAt: null, lastMailedAt: null, ...overrides };
+  return { kind, raisedAt: RAISED_AT, ackAt: null, lastMailedAt: null, timezone: 'Europe/Berlin', ...overrides };
 }
 
 it.each([
   ['new', 'highTemp', '2027-07-05T10:00:00Z', {}],
   ['new', 'fault', '2027-07-05T10:00:20Z', {}],
   ['new', 'offline', '2027-07-05T10:01:00Z', {}],
+  ["day's first", 'heatStress', '2027-07-05T10:00:00Z', { lastMailedAt: '2027-07-04T23:59:00+02:00' }],
+  ["day's second", 'heatStress', '2027-07-06T00:00:00+02:00', { lastMailedAt: '2027-07-05T00:00:00+02:00' }],
   ['mailed', 'lowTemp', '2027-07-05T10:16:00Z', MAILED],
   ['mailed', 'heatStress', '2027-07-06T10:01:00Z', MAILED],
   ['acknowledged', 'highTemp', '2027-07-05T10:50:00Z', ACKNOWLEDGED],

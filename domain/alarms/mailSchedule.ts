@@ -1,4 +1,5 @@
 import { STALE_THRESHOLD_MS } from '../devices/freshness';
+import { getLocalTime } from '../localTime';
 import type { Alarm, AlarmKind } from '../schemas/alarm';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
 
@@ -22,16 +23,26 @@ const GROUPING_DELAY_MS: Record<AlarmKind, number> = {
 export interface MailableAlarm extends Pick<Alarm, 'kind' | 'raisedAt' | 'ackAt'> {
   /** The last mail of this alarm; for `heatStress`, of any such alarm of the barn. */
   lastMailedAt: string | null;
+  timezone: string;
 }
 
-function getMailDueMs({ kind, raisedAt, ackAt, lastMailedAt }: MailableAlarm): number {
+/** The first alarm of a local day is mailed at once. A strict 24 hours would delay it whenever the heat comes earlier. */
+function getDailyMailDueMs(raisedAtMs: number, lastMailedAtMs: number, timezone: string): number {
+  const isFirstOfDay =
+    raisedAtMs > lastMailedAtMs &&
+    getLocalTime(timezone, raisedAtMs).weekday !== getLocalTime(timezone, lastMailedAtMs).weekday;
+  return isFirstOfDay ? raisedAtMs : lastMailedAtMs + DAY_MS;
+}
+
+function getMailDueMs({ kind, raisedAt, ackAt, lastMailedAt, timezone }: MailableAlarm): number {
   const lastMailedAtMs = lastMailedAt === null ? -Infinity : Date.parse(lastMailedAt);
   if (ackAt !== null) {
     if (!KINDS_REPEATED_AFTER_ACKNOWLEDGEMENT.includes(kind)) return Infinity;
     return Math.max(Date.parse(ackAt), lastMailedAtMs) + ACKNOWLEDGED_REPEAT_INTERVAL_MS;
   }
   if (lastMailedAt === null) return Date.parse(raisedAt) + GROUPING_DELAY_MS[kind];
-  return lastMailedAtMs + (kind === 'heatStress' ? DAY_MS : REPEAT_INTERVAL_MS);
+  if (kind === 'heatStress') return getDailyMailDueMs(Date.parse(raisedAt), lastMailedAtMs, timezone);
+  return lastMailedAtMs + REPEAT_INTERVAL_MS;
 }
 
 /**

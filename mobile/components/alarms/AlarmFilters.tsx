@@ -1,9 +1,9 @@
 import { ALARM_KINDS_BY_PRIORITY } from '@fanstead/domain/alarms/alarmPriority';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBarnOptions } from '@/components/barns/useBarnOptions';
 import { ChipRow } from '@/components/common/ChipRow';
 import { FilterChip } from '@/components/common/FilterChip';
-import { useBarns } from '@/hooks/useBarns';
 import type { AlarmFilter } from '@/services/alarmsApi';
 
 interface AlarmFiltersProps {
@@ -13,7 +13,7 @@ interface AlarmFiltersProps {
 
 export function AlarmFilters({ filter, onChange }: AlarmFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const { data: barns = [] } = useBarns();
+  const { barnOptions } = useBarnOptions();
   return (
     <ChipRow>
       <FilterChip
@@ -26,7 +26,7 @@ export function AlarmFilters({ filter, onChange }: AlarmFiltersProps): ReactElem
       <FilterChip
         label={t('devices.filters.barn')}
         allLabel={t('devices.filters.allBarns')}
-        options={barns.map(({ id, name }) => ({ value: id, label: name }))}
+        options={barnOptions}
         value={filter.barnId ?? null}
         onChange={(barnId) => onChange({ barnId: barnId ?? undefined })}
       />

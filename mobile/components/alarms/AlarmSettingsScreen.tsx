@@ -41,11 +41,11 @@ export function AlarmSettingsScreen(): ReactElement {
       <QueryState query={barnsQuery}>
         {(barns) => (
           <ScrollContent onRefresh={barnsQuery.refetch}>
-            <View>
+            <View className="gap-1">
               <SectionLabel label={t('alarms.settings.notification')} />
               <NotificationSettings />
             </View>
-            <View>
+            <View className="gap-1">
               {barns.length > 0 && <SectionLabel label={t('barns.alarmThresholds')} />}
               {barns.map((barn) => (
                 <BarnThresholdRow key={barn.id} barn={barn} />

@@ -18,8 +18,9 @@ export function findActiveAlarms(database: Database): Promise<ActiveAlarm[]> {
     END`;
   return database
     .selectFrom('alarms')
-    .selectAll()
-    .select(lastMailedAt.as('lastMailedAt'))
+    .innerJoin('companies', 'companies.id', 'alarms.companyId')
+    .selectAll('alarms')
+    .select(['timezone', lastMailedAt.as('lastMailedAt')])
     .where('clearedAt', 'is', null)
     .orderBy('raisedAt', 'desc')
     .execute();

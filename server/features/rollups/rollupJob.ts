@@ -10,7 +10,7 @@ const ROLLUP_INTERVAL_MS = 15 * SECOND_MS;
 const MAX_DEVICE_BUCKETS_PER_CHUNK = 5_000;
 
 // A large history upload is spread over several runs, so that it delays neither live readings nor a shutdown.
-const MAX_CHUNKS_PER_RUN = 30;
+const MAX_CHUNKS_PER_RUN = 20;
 
 function splitIntoChunks(marks: DirtyMark[]): number[][] {
   const chunks: number[][] = [];

@@ -42,16 +42,24 @@ function createChangedHourSet(changedHours: ChangedHour[]): RawBuilder<unknown> 
 /**
  * Returns the subquery that aggregates the raw readings of the row `dirty`, once per barn.
  * A power value holds until the next one, for at most `MAX_POWER_HOLD`, and is counted up to `now`.
+ * A stored barn whose hold no longer reaches the bucket gets an empty row, which overwrites its share.
  */
 function createReadingAggregation(now: string): RawBuilder<unknown> {
   return sql`
-    WITH holds AS (
+    WITH carried_power AS (
+      SELECT ts FROM readings
+      WHERE device_id = dirty.device_id AND ts > bucket_start - ${MAX_POWER_HOLD} AND ts < bucket_start
+        AND power_w IS NOT NULL
+      ORDER BY ts DESC LIMIT 1
+    ), holds AS (
       SELECT *, least(ts + ${MAX_POWER_HOLD}, lead(ts) OVER (PARTITION BY power_w IS NULL ORDER BY ts)) AS hold_end
       FROM readings
-      WHERE device_id = dirty.device_id AND ts > bucket_start - ${MAX_POWER_HOLD} AND ts < bucket_end
-        AND (ts >= bucket_start OR power_w IS NOT NULL)
+      WHERE device_id = dirty.device_id AND ts >= coalesce((SELECT ts FROM carried_power), bucket_start) AND ts < bucket_end
     ), durations AS (
       SELECT *, date_part('epoch', least(hold_end, bucket_end, ${now}) - greatest(ts, bucket_start)) AS hold_s FROM holds
+    ), stored_barns AS (
+      SELECT company_id, barn_id FROM device_rollups AS stored
+      WHERE device_id = dirty.device_id AND interval_min = 5 AND stored.bucket_start = dirty.bucket_start
     )
     SELECT company_id, barn_id, avg(temp_c) AS temp_c, avg(humidity_pct) AS humidity_pct,
       avg(rpm::float8) FILTER (WHERE ts >= bucket_start) AS rpm,
@@ -59,7 +67,7 @@ function createReadingAggregation(now: string): RawBuilder<unknown> {
       sum(power_w * hold_s) FILTER (WHERE hold_s > 0) AS energy_ws,
       sum(hold_s) FILTER (WHERE hold_s > 0 AND power_w IS NOT NULL) AS covered_s,
       bool_or(power_w IS NOT NULL AND least(hold_end, bucket_end) > ${now}) AS is_incomplete
-    FROM durations GROUP BY company_id, barn_id
+    FROM durations FULL JOIN stored_barns USING (company_id, barn_id) GROUP BY company_id, barn_id
   `;
 }
 

@@ -240,6 +240,15 @@ describe('history of changed records', () => {
     expect([await getEnergyKwh(farm.barn), await getEnergyKwh(newBarn)]).toEqual([0.04, 0.1]);
   });
 
+  it('leaves the previous barn when late history ends its hold before the next bucket', async () => {
+    await sendHistory(fan, { '08:03': { powerW: 1_200 } });
+
+    await moveToNewBarn(fan);
+    await sendHistory(fan, { '08:04': { powerW: 0 } });
+
+    expect(await getEnergyKwh(farm.barn)).toBe(0.02);
+  });
+
   it.each(['24h', '7d'])('counts the power of a moved fan once in the %s farm chart', async (range) => {
     await sendHistory(fan, { '08:00': { powerW: 1_200 } });
 
