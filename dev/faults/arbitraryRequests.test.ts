@@ -10,12 +10,9 @@ import { createTemporaryDatabase } from '@fanstead/server/testing/temporaryDatab
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { startBuiltServer } from '../load/builtServer';
+import { anyText, anyValue } from './testing/arbitraries';
 
 const RUN_COUNT = 15;
-const EDGE_TEXTS = ['', ' ', '\0', '\ud800', "';--", '%', '__proto__', 'x'.repeat(5_000), '0000-01-01T00:00:00Z'];
-const EDGE_NUMBERS = [0, -1, 0.5, 5e-324, 2 ** 31, 2 ** 53 - 1, 1e308];
-const anyText = fc.oneof(fc.constantFrom(...EDGE_TEXTS), fc.string({ unit: 'binary' }), fc.string({ minLength: 10 }));
-const anyValue = fc.oneof(anyText, fc.constantFrom(...EDGE_NUMBERS), fc.jsonValue({ maxDepth: 2 }));
 
 let temporaryDatabase, server, paths, sharedCompany;
 

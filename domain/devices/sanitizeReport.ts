@@ -2,12 +2,9 @@ import type { Report } from '../schemas/nativeProtocol';
 
 const MAX_TEXT_LENGTH = 200;
 
-function filterRange(value: number | null | undefined, min: number, max: number): number | null {
-  return typeof value === 'number' && value >= min && value <= max ? value : null;
-}
-
-function roundValue(value: number | null): number | null {
-  return value === null ? null : Math.round(value);
+/** Rounds to 1/`scale`. A denormal such as 5e-324 would make PostgreSQL's arithmetic in the rollups fail. */
+function sanitizeNumber(value: number | null | undefined, min: number, max: number, scale: number): number | null {
+  return typeof value === 'number' && value >= min && value <= max ? Math.round(value * scale) / scale : null;
 }
 
 /** PostgreSQL stores neither U+0000 nor unpaired surrogates. Blank text becomes null. */
@@ -23,13 +20,13 @@ export function sanitizeReport(report: Report): Report {
     type: report.type,
     speedControl: report.speedControl,
     on: report.on,
-    speedPct: roundValue(filterRange(report.speedPct, 0, 100)),
-    rpm: roundValue(filterRange(report.rpm, 0, 10_000)),
-    powerW: filterRange(report.powerW, 0, 100_000),
-    tempC: filterRange(report.tempC, -40, 60),
-    humidityPct: filterRange(report.humidityPct, 0, 100),
+    speedPct: sanitizeNumber(report.speedPct, 0, 100, 1),
+    rpm: sanitizeNumber(report.rpm, 0, 10_000, 1),
+    powerW: sanitizeNumber(report.powerW, 0, 100_000, 1_000),
+    tempC: sanitizeNumber(report.tempC, -40, 60, 1_000),
+    humidityPct: sanitizeNumber(report.humidityPct, 0, 100, 1_000),
     fault: sanitizeText(report.fault),
-    commandId: report.commandId,
+    commandId: sanitizeText(report.commandId),
     error: sanitizeText(report.error),
     ts: report.ts,
   };
