@@ -30,6 +30,7 @@ export const programErrorSchema = z.object({
 });
 export type ProgramError = z.infer<typeof programErrorSchema>;
 
+// A result can hold tens of thousands of these, so the formats of the strings are not checked.
 const simulatedCommandSchema = z.object({
   deviceId: z.string(),
   action: commandActionSchema,

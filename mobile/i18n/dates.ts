@@ -10,6 +10,8 @@ type Time = string | number;
 
 export interface DateFormatter {
   formatTime: (time: Time) => string;
+  /** A wall-clock time "HH:mm" in the digits of the language. */
+  formatTimeOfDay: (timeOfDay: string) => string;
   /** Day and month. */
   formatDate: (time: Time) => string;
   /** Includes the year unless it is the current one. */
@@ -29,6 +31,7 @@ export function createDateFormatter(language: Language, timezone: string): DateF
 
   return {
     formatTime: (time) => localizeTime(time).format(TIME_PATTERN),
+    formatTimeOfDay: (timeOfDay) => moment.localeData(language).postformat(timeOfDay),
     formatDate: (time) => localizeTime(time).format(datePattern),
     formatDateTime: (time) => {
       const localTime = localizeTime(time);

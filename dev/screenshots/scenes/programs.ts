@@ -53,9 +53,10 @@ export const scenes: Scene[] = [
   {
     name: 'editorErrors',
     async open(context) {
-      const { t, fillField, tapText } = context;
+      const { page, t, tapText } = context;
       await openEditor(context, 'rules');
-      await fillField(t('programEditor.ruleSpeed', { number: 2 }), '20');
+      await page.getByText(t('programEditor.addRule')).waitFor();
+      await page.getByRole('textbox').last().fill('20');
       await tapText(t('common.next'));
     },
   },

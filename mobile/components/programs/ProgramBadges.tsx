@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/common/Badge';
 import type { IconName } from '@/components/common/Icon';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { Tone } from '@/theme/tones';
 import { describeScheduleEnd } from './describeSchedule';
 
@@ -15,7 +16,7 @@ const STATE_APPEARANCES: Record<Program['state'], { tone: Tone; icon: IconName }
 
 export function ProgramBadges({ program }: { program: Program }): ReactElement {
   const { t } = useTranslation();
-  const scheduleEnd = describeScheduleEnd(program, t);
+  const scheduleEnd = describeScheduleEnd(program, t, useFormatter());
   return (
     <>
       <Badge label={t(`programs.states.${program.state}`)} {...STATE_APPEARANCES[program.state]} />

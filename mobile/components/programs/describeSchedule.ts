@@ -14,15 +14,19 @@ interface ScheduleSettings {
 export function describeSchedule({ days, start, end }: Schedule, t: TFunction, formatter: Formatter): string {
   const isDaily = days.length === ISO_WEEKDAYS.length;
   const daysText = isDaily ? t('programs.everyDay') : formatter.formatList(days.map(formatter.formatWeekday));
-  return t('programs.window', { days: daysText, start, end });
+  return t('programs.window', {
+    days: daysText,
+    start: formatter.formatTimeOfDay(start),
+    end: formatter.formatTimeOfDay(end),
+  });
 }
 
 /** Says what the fans do when the window ends. Returns null if it never does. */
-export function describeScheduleEnd(settings: ScheduleSettings, t: TFunction): string | null {
+export function describeScheduleEnd(settings: ScheduleSettings, t: TFunction, formatter: Formatter): string | null {
   const { schedule, outsideScheduleRules, minimumVentilation } = settings;
   if (schedule === null || (schedule.start === schedule.end && schedule.days.length === ISO_WEEKDAYS.length))
     return null;
-  const time = schedule.end;
+  const time = formatter.formatTimeOfDay(schedule.end);
   if (outsideScheduleRules) return t('programs.scheduleEnd.otherRules', { time });
   return minimumVentilation
     ? t('programs.scheduleEnd.minimumVentilation', { time })

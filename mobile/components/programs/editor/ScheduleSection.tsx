@@ -35,6 +35,7 @@ function DaysField(): ReactElement {
 
 function TimeField({ name, label }: { name: string; label: string }): ReactElement {
   const { TimePicker } = usePlatform();
+  const { formatTimeOfDay } = useFormatter();
   const [{ value }, , { setValue }] = useField<string>(name);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -45,7 +46,7 @@ function TimeField({ name, label }: { name: string; label: string }): ReactEleme
 
   return (
     <View className="flex-1">
-      <PickerPill label={label} text={value} icon="time-outline" onPress={() => setIsOpen(true)} />
+      <PickerPill label={label} text={formatTimeOfDay(value)} icon="time-outline" onPress={() => setIsOpen(true)} />
       {isOpen && <TimePicker title={label} value={value} onConfirm={confirmTime} onCancel={() => setIsOpen(false)} />}
     </View>
   );
@@ -53,7 +54,7 @@ function TimeField({ name, label }: { name: string; label: string }): ReactEleme
 
 function ScheduleEndNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { formatTemperature } = useFormatter();
+  const formatter = useFormatter();
   const { enabled, schedule, outsideScheduleRules, minimumVentilation } = useFormikContext<ProgramFormValues>().values;
   const scheduleEnd = describeScheduleEnd(
     {
@@ -62,10 +63,11 @@ function ScheduleEndNotice(): ReactElement | null {
       minimumVentilation: enabled.minimumVentilation ? minimumVentilation : null,
     },
     t,
+    formatter,
   );
   if (scheduleEnd === null) return null;
   if (enabled.outsideScheduleRules) return <Notice message={scheduleEnd} />;
-  const temperature = formatTemperature(HIGH_TEMP_THRESHOLD_C);
+  const temperature = formatter.formatTemperature(HIGH_TEMP_THRESHOLD_C);
   return <Notice tone="warning" title={scheduleEnd} message={t('programs.reasons.stopDeferred', { temperature })} />;
 }
 

@@ -1,9 +1,9 @@
 import type { HistoryOutcome } from '@fanstead/domain/schemas/programTest';
 import { MINUTE_MS } from '@fanstead/domain/time';
-import { convertFromCelsius } from '@fanstead/domain/units';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { createTemperatureSeries } from '@/components/common/chart/temperatureSeries';
 import { TimeSeriesChart } from '@/components/common/chart/TimeSeriesChart';
 import { MetricCard } from '@/components/common/MetricCard';
 import { Notice } from '@/components/common/Notice';
@@ -12,16 +12,12 @@ import { useFormatter } from '@/hooks/useFormatter';
 
 function SpeedChart({ series }: Pick<HistoryOutcome, 'series'>): ReactElement {
   const { t } = useTranslation();
-  const { tempUnit, tempUnitLabel } = useFormatter();
-  const tempPoints = series.map(({ ts, tempC }) => ({
-    ts,
-    value: tempC === null ? null : convertFromCelsius(tempC, tempUnit),
-  }));
+  const formatter = useFormatter();
   const speedPoints = series.map(({ ts, speedPct }) => ({ ts, value: speedPct }));
   return (
     <TimeSeriesChart
       range="24h"
-      series={{ label: t('deviceMetrics.temperature'), unit: tempUnitLabel, fractionDigits: 1, points: tempPoints }}
+      series={createTemperatureSeries(t('deviceMetrics.temperature'), series, formatter)}
       secondarySeries={{
         label: t('deviceControls.speed'),
         unit: '%',
