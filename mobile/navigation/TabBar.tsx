@@ -53,7 +53,7 @@ function Tab({ label, icon, count, focused, onPress }: TabProps): ReactElement {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      className="h-16 flex-1 items-center justify-end pb-2"
+      className="h-16 min-w-14 grow items-center justify-end px-0.5 pb-2"
     >
       <View
         className={`items-center justify-center rounded-full ${focused ? 'h-14 w-14 border-4 border-tabBar bg-accentActive' : 'h-8 w-10'}`}

@@ -1,6 +1,4 @@
-import type { DeviceStatus } from '@fanstead/domain/devices/deviceStatus';
-import type { Device, DeviceType } from '@fanstead/domain/schemas/device';
-import type { TFunction } from 'i18next';
+import type { Device } from '@fanstead/domain/schemas/device';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/common/Badge';
@@ -8,22 +6,18 @@ import { useDeviceStatus } from '@/hooks/useDeviceState';
 import { LOCK_APPEARANCE, STATUS_APPEARANCES } from './deviceAppearance';
 import { useHasManualOverride } from './useHasManualOverride';
 
-function translateStatus(t: TFunction, type: DeviceType, status: DeviceStatus): string {
-  if (type === 'sensor' && status === 'running') return t('devices.online');
-  if (type === 'sprinkler' && status === 'running') return t('devices.open');
-  if (type === 'sprinkler' && status === 'stopped') return t('devices.closed');
-  return t(`deviceStatuses.${status}`);
-}
-
 export function DeviceStatusBadges({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
   const status = useDeviceStatus(device);
   const hasManualOverride = useHasManualOverride(device);
-  const lock = device.maintenanceLock;
+  const isWorkingSensor = device.type === 'sensor' && status === 'running';
   return (
     <>
-      <Badge label={translateStatus(t, device.type, status)} {...STATUS_APPEARANCES[status]} />
-      {lock && <Badge label={t('maintenanceLock.badge')} {...LOCK_APPEARANCE} />}
+      <Badge
+        label={isWorkingSensor ? t('devices.online') : t(`deviceStatuses.${status}`)}
+        {...STATUS_APPEARANCES[status]}
+      />
+      {device.maintenanceLock && <Badge label={t('maintenanceLock.badge')} {...LOCK_APPEARANCE} />}
       {hasManualOverride && <Badge label={t('override.badge')} tone="warning" icon="hand-left" />}
     </>
   );

@@ -44,7 +44,7 @@ export function ChartLines({ lines, width }: { lines: ChartLine[]; width: number
         endFillColor1={colors.accent}
         startOpacity1={0.25}
         endOpacity1={0.02}
-        thickness={2}
+        thickness={1.75}
         dataPointsRadius={2}
         overflowBottom={2}
         width={width}

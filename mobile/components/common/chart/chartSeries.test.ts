@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { plotSeries } from './chartSeries';
 import { createTimeAxis } from './timeAxis';
 import { createValueAxis, getAxisFraction } from './valueAxis';

@@ -36,8 +36,8 @@ export function LockNotice({ device }: { device: Device }): ReactElement | null 
       )}
       <Notice
         {...LOCK_APPEARANCE}
-        title={t('maintenanceLock.lockedBy', { name: lock.lockedByName, time: formatDateTime(lock.lockedAt) })}
-        message={lock.note}
+        title={lock.note}
+        message={t('maintenanceLock.lockedBy', { name: lock.lockedByName, time: formatDateTime(lock.lockedAt) })}
       >
         <AppText variant="small">{t('maintenanceLock.isolatorWarning')}</AppText>
         <Button

@@ -1,9 +1,11 @@
 import type { ChartRange } from '@fanstead/domain/schemas/common';
-import type { Device } from '@fanstead/domain/schemas/device';
+import type { Device, DeviceType } from '@fanstead/domain/schemas/device';
 import type { Reading } from '@fanstead/domain/schemas/reading';
-import { convertFromCelsius } from '@fanstead/domain/units';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ChartSeries } from '@/components/common/chart/chartSeries';
+import { createTemperatureSeries } from '@/components/common/chart/temperatureSeries';
 import { TimeSeriesChart } from '@/components/common/chart/TimeSeriesChart';
 import { ChartRangeControl } from '@/components/common/ChartRangeControl';
 import { QueryState } from '@/components/common/QueryState';
@@ -12,56 +14,41 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { ChartSkeleton } from '@/skeletons/ChartSkeleton';
 import { useReadings } from './deviceQueries';
 
-interface ReadingsChartProps {
+function useReadingSeries(type: DeviceType, readings: Reading[]): [ChartSeries, ChartSeries] {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+
+  function createSeries(field: 'rpm' | 'powerW' | 'humidityPct', label: string, unit: string): ChartSeries {
+    const points = readings.map((reading) => ({ ts: reading.ts, value: reading[field] }));
+    return { label, unit, fractionDigits: 0, startsAtZero: true, points };
+  }
+
+  if (type === 'sensor') {
+    return [
+      createTemperatureSeries(t('deviceMetrics.temperature'), readings, formatter),
+      createSeries('humidityPct', t('deviceMetrics.humidity'), t('deviceMetrics.percentUnit')),
+    ];
+  }
+  return [
+    createSeries('rpm', t('deviceControls.speed'), t('deviceMetrics.rpmUnit')),
+    createSeries('powerW', t('deviceMetrics.power'), t('deviceMetrics.powerUnit')),
+  ];
+}
+
+interface ReadingChartsProps {
+  type: DeviceType;
   range: ChartRange;
   readings: Reading[];
 }
 
-function FanChart({ range, readings }: ReadingsChartProps): ReactElement {
-  const { t } = useTranslation();
+function ReadingCharts({ type, range, readings }: ReadingChartsProps): ReactElement {
+  const [mainSeries, optionalSeries] = useReadingSeries(type, readings);
+  const hasOptionalValues = optionalSeries.points.some(({ value }) => value !== null);
   return (
-    <TimeSeriesChart
-      range={range}
-      series={{
-        label: t('deviceControls.speed'),
-        unit: t('deviceMetrics.rpmUnit'),
-        fractionDigits: 0,
-        startsAtZero: true,
-        points: readings.map(({ ts, rpm }) => ({ ts, value: rpm })),
-      }}
-      secondarySeries={{
-        label: t('deviceMetrics.power'),
-        unit: t('deviceMetrics.powerUnit'),
-        fractionDigits: 0,
-        startsAtZero: true,
-        points: readings.map(({ ts, powerW }) => ({ ts, value: powerW })),
-      }}
-    />
-  );
-}
-
-function SensorChart({ range, readings }: ReadingsChartProps): ReactElement {
-  const { t } = useTranslation();
-  const { tempUnit, tempUnitLabel } = useFormatter();
-  return (
-    <TimeSeriesChart
-      range={range}
-      series={{
-        label: t('deviceMetrics.temperature'),
-        unit: tempUnitLabel,
-        fractionDigits: 1,
-        points: readings.map(({ ts, tempC }) => ({
-          ts,
-          value: tempC === null ? null : convertFromCelsius(tempC, tempUnit),
-        })),
-      }}
-      secondarySeries={{
-        label: t('deviceMetrics.humidity'),
-        unit: '%',
-        fractionDigits: 0,
-        points: readings.map(({ ts, humidityPct }) => ({ ts, value: humidityPct })),
-      }}
-    />
+    <View className="gap-6">
+      <TimeSeriesChart range={range} series={mainSeries} />
+      {hasOptionalValues && <TimeSeriesChart range={range} series={optionalSeries} />}
+    </View>
   );
 }
 
@@ -69,13 +56,12 @@ export function ReadingsSection({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
   const [range, setRange] = useState<ChartRange>('24h');
   const readingsQuery = useReadings(device.id, range);
-  const ReadingsChart = device.type === 'sensor' ? SensorChart : FanChart;
   return (
     <>
       <SectionLabel label={t('devices.history')} />
       <ChartRangeControl value={range} onChange={setRange} />
       <QueryState query={readingsQuery} skeleton={<ChartSkeleton />}>
-        {(readings) => <ReadingsChart range={range} readings={readings} />}
+        {(readings) => <ReadingCharts type={device.type} range={range} readings={readings} />}
       </QueryState>
     </>
   );
