@@ -9,7 +9,7 @@ const { reset } = program
   .opts<{ reset: boolean }>();
 
 runParts(program.processedArgs[0], async (services) => {
-  // Imported on demand: the other parts do not depend on the server's code.
+  // The server's modules take seconds to load, during which Metro already starts.
   const { startBackend } = await import('./backend');
   return startBackend(services, reset);
 });

@@ -37,8 +37,10 @@ export function runParts(parts: PartName[], startServer: (services: ServiceStack
   runCommand(async (services) => {
     const appServers = APP_SERVERS.filter(({ project }) => parts.includes(project));
     for (const { portVariable } of appServers) await requireFreePort(portVariable);
-    const serverAddresses = parts.includes('server') ? await startServer(services) : [];
-    const appAddresses = await Promise.all(appServers.map((appServer) => startAppServer(services, appServer)));
+    const [serverAddresses, ...appAddresses] = await Promise.all([
+      parts.includes('server') ? startServer(services) : [],
+      ...appServers.map((appServer) => startAppServer(services, appServer)),
+    ]);
     printSummary([...appAddresses, ...serverAddresses]);
     await waitForever();
   });
