@@ -45,7 +45,7 @@ export const invitationPreviewSchema = z.object({
 });
 export type InvitationPreview = z.infer<typeof invitationPreviewSchema>;
 
-export const newAccountSchema = z.object({ displayName: displayNameSchema, password: newPasswordSchema });
+const newAccountSchema = z.object({ displayName: displayNameSchema, password: newPasswordSchema });
 
 /** `displayName` and `password` are required for a new user, and ignored for an existing one. */
 export const invitationAcceptanceSchema = newAccountSchema.partial().extend(invitationCodeSchema.shape);

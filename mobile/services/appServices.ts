@@ -35,7 +35,14 @@ export async function loadAppServices(platform: PlatformServices): Promise<AppSe
       return session.signOut();
     },
   });
-  const session = createSessionService({ platform, store, settings, tokens, sendRequest });
+  const session = createSessionService({
+    platform,
+    store,
+    settings,
+    tokens,
+    sendRequest,
+    onMembershipEnded: () => showToast('info', i18n.t('companies.membershipEnded')),
+  });
 
   await Promise.all([settings.restoreSettings(), serverClock.restoreOffset(), session.restoreSession()]);
   return { platform, store, i18n, serverClock, settings, sendRequest, tokens, session };

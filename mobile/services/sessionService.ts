@@ -26,6 +26,8 @@ export interface SessionService {
 interface Dependencies extends ApiClientDependencies {
   platform: PlatformServices;
   settings: SettingsService;
+  /** Called when the user is no longer a member of the active company. */
+  onMembershipEnded: () => void;
 }
 
 export function createSessionService(dependencies: Dependencies): SessionService {
@@ -93,6 +95,9 @@ export function createSessionService(dependencies: Dependencies): SessionService
       // An older response could bring back a role that a newer one removed.
       if (requestNumber < appliedRequestNumber) return;
       appliedRequestNumber = requestNumber;
+      const { activeCompanyId } = store.getState().session;
+      const isStillMember = memberships.some(({ companyId }) => companyId === activeCompanyId);
+      if (activeCompanyId !== null && !isStillMember) dependencies.onMembershipEnded();
       await saveSession({ memberships });
       await eraseInaccessibleCaches(platform.storage, store);
     },

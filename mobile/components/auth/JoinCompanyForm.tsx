@@ -5,9 +5,9 @@ import {
 } from '@fanstead/domain/schemas/member';
 import { useNavigation } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
-import { useRef, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
 import { FormScreen } from '@/components/common/FormScreen';
 import { IconRow } from '@/components/common/IconRow';
 import { Notice } from '@/components/common/Notice';
@@ -19,8 +19,9 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSession, useSignedInEmail } from '@/hooks/useSession';
 import { acceptInvitation } from '@/services/accountApi';
 import { showToast } from '@/services/toast';
-import { createNextFieldProps, DisplayNameField, NewPasswordField } from './accountFields';
+import { DisplayNameField, NewPasswordField } from './accountFields';
 import { FormIntroduction } from './FormIntroduction';
+import { useNextField } from './useNextField';
 
 /** Returns the function that accepts an invitation and then opens the company, or the sign-in of its account. */
 function useJoinCompany(): (request: InvitationAcceptance) => Promise<void> {
@@ -47,7 +48,7 @@ export function JoinCompanyForm({ code, invitation }: { code: string; invitation
   const { t } = useTranslation();
   const { email, companyName, role, hasAccount } = invitation;
   const signedInEmail = useSignedInEmail();
-  const passwordInput = useRef<TextInput>(null);
+  const [passwordInput, nextFieldProps] = useNextField();
   const form = useSchemaForm({
     initialValues: { displayName: '', password: '' },
     schema: invitationAcceptanceSchema,
@@ -71,7 +72,7 @@ export function JoinCompanyForm({ code, invitation }: { code: string; invitation
       <FormikProvider value={form}>
         {!hasAccount && (
           <>
-            <DisplayNameField {...createNextFieldProps(passwordInput)} />
+            <DisplayNameField {...nextFieldProps} />
             <NewPasswordField ref={passwordInput} name="password" label={t('password.new')} />
           </>
         )}

@@ -1,8 +1,7 @@
 import { resetConfirmationSchema } from '@fanstead/domain/schemas/auth';
 import { FormikProvider } from 'formik';
-import { useRef, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 import { FormScreen } from '@/components/common/FormScreen';
 import { SubmitButton } from '@/components/common/SubmitButton';
 import { MailIllustration } from '@/components/illustrations/MailIllustration';
@@ -13,8 +12,9 @@ import type { ScreenProps } from '@/navigation/types';
 import { confirmReset } from '@/services/accountApi';
 import { showToast } from '@/services/toast';
 import { normalizeDigits } from '@/utils/parseDecimal';
-import { CodeField, createNextFieldProps, NewPasswordField } from './accountFields';
+import { CodeField, NewPasswordField } from './accountFields';
 import { FormIntroduction } from './FormIntroduction';
+import { useNextField } from './useNextField';
 
 export function SetPasswordScreen({ navigation, route }: ScreenProps<'SetPassword'>): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function SetPasswordScreen({ navigation, route }: ScreenProps<'SetPasswor
   const signedInEmail = useSignedInEmail();
   const { startSession } = useSession();
   const resetConfirmation = useApiMutation([], confirmReset);
-  const passwordInput = useRef<TextInput>(null);
+  const [passwordInput, nextFieldProps] = useNextField();
   const form = useSchemaForm({
     initialValues: { code, password: '' },
     schema: resetConfirmationSchema,
@@ -44,7 +44,7 @@ export function SetPasswordScreen({ navigation, route }: ScreenProps<'SetPasswor
         message={email ? t('password.sentMessage', { email }) : t('password.signOutNote')}
       />
       <FormikProvider value={form}>
-        <CodeField {...createNextFieldProps(passwordInput)} />
+        <CodeField {...nextFieldProps} />
         <NewPasswordField ref={passwordInput} name="password" label={t('password.new')} />
         <SubmitButton label={t('password.saveAndSignIn')} variant="gradient" />
       </FormikProvider>

@@ -1,8 +1,8 @@
 import { loginRequestSchema } from '@fanstead/domain/schemas/auth';
 import { FormikProvider } from 'formik';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { FormPasswordField } from '@/components/common/formFields';
 import { FormScreen } from '@/components/common/FormScreen';
@@ -12,18 +12,19 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSession } from '@/hooks/useSession';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/types';
-import { createNextFieldProps, EmailField } from './accountFields';
+import { EmailField } from './accountFields';
 import { FormIntroduction } from './FormIntroduction';
 import { ServerAddressDialog } from './ServerAddressDialog';
 import { SignInHeader } from './SignInHeader';
 import { useIsShortWindow } from './useIsShortWindow';
+import { useNextField } from './useNextField';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { signIn } = useSession();
   const { serverUrl } = useSettings();
   const isShortWindow = useIsShortWindow();
-  const passwordInput = useRef<TextInput>(null);
+  const [passwordInput, nextFieldProps] = useNextField();
   const [isEditingServer, setIsEditingServer] = useState(false);
   const form = useSchemaForm({
     initialValues: { email: '', password: '' },
@@ -59,7 +60,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         message={isShortWindow ? undefined : t('signIn.subtitle')}
       />
       <FormikProvider value={form}>
-        <EmailField autoComplete="username" {...createNextFieldProps(passwordInput)} />
+        <EmailField autoComplete="username" {...nextFieldProps} />
         <View>
           <FormPasswordField
             ref={passwordInput}

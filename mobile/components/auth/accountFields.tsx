@@ -1,14 +1,9 @@
 import { MIN_PASSWORD_LENGTH } from '@fanstead/domain/schemas/auth';
 import { useFormikContext } from 'formik';
-import type { ReactElement, Ref, RefObject } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput, TextInputProps } from 'react-native';
 import { FormPasswordField, FormTextField } from '@/components/common/formFields';
-
-/** The props that make a field's return key focus `nextInput`. */
-export function createNextFieldProps(nextInput: RefObject<TextInput | null>): TextInputProps {
-  return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => nextInput.current?.focus() };
-}
 
 export function EmailField(props: TextInputProps): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
 import { ListCard } from '@/components/common/ListCard';
-import { FarmIllustration } from '@/components/illustrations/FarmIllustration';
+import { BarnIllustration } from '@/components/illustrations/BarnIllustration';
 import { RoleBadge } from '@/components/members/RoleBadge';
 
 interface CompanyCardProps {
@@ -18,7 +18,7 @@ export function CompanyCard({ membership, isActive, onPress }: CompanyCardProps)
   const { companyName, role, activeAlarmCount } = membership;
   return (
     <ListCard
-      picture={<FarmIllustration size={56} />}
+      picture={<BarnIllustration species="mixed" size={56} />}
       title={companyName}
       subtitle={isActive ? t('companies.current') : undefined}
       badge={

@@ -1,8 +1,8 @@
 import { passwordChangeSchema } from '@fanstead/domain/schemas/auth';
-import { useRef, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
-import { createNextFieldProps, NewPasswordField } from '@/components/auth/accountFields';
+import { NewPasswordField } from '@/components/auth/accountFields';
+import { useNextField } from '@/components/auth/useNextField';
 import { Button } from '@/components/common/Button';
 import { FormPasswordField } from '@/components/common/formFields';
 import { Notice } from '@/components/common/Notice';
@@ -19,7 +19,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const { t } = useTranslation();
   const { email } = useUser();
   const passwordChange = useApiMutation([], changePassword);
-  const newPasswordInput = useRef<TextInput>(null);
+  const [newPasswordInput, nextFieldProps] = useNextField();
   const form = useSchemaForm({
     initialValues: { currentPassword: '', newPassword: '' },
     schema: passwordChangeSchema,
@@ -33,11 +33,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   return (
     <Screen title={t('password.change')} live>
       <RecordForm form={form}>
-        <FormPasswordField
-          name="currentPassword"
-          label={t('password.current')}
-          {...createNextFieldProps(newPasswordInput)}
-        />
+        <FormPasswordField name="currentPassword" label={t('password.current')} {...nextFieldProps} />
         <NewPasswordField ref={newPasswordInput} name="newPassword" label={t('password.new')} />
         <Notice message={t('password.signOutNote')} />
         <Button

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createMember } from '../../testing/fixtures';
 import { createAccount } from '../../testing/testAccounts';
@@ -143,6 +144,22 @@ describe('alarm mail setting', () => {
 });
 
 describe('company', () => {
+  it('counts its own uncleared alarms, acknowledged or not', async () => {
+    const time = '2027-07-05T09:00:00.000Z';
+    const alarm = { companyId: admin.companyId, barnId: randomUUID(), params: '{}', raisedAt: time };
+    await server.database
+      .insertInto('alarms')
+      .values([
+        { ...alarm, kind: 'lowTemp' },
+        { ...alarm, kind: 'heatStress', ackAt: time },
+        { ...alarm, kind: 'heatStress', clearedAt: time },
+        { ...alarm, kind: 'lowTemp', companyId: (await createAccount(server)).companyId },
+      ])
+      .execute();
+
+    expect(await getMemberships(admin)).toMatchObject([{ activeAlarmCount: 2 }]);
+  });
+
   it("applies a new name and timezone to every member's open app", async () => {
     const operatorSocket = await connectTestSocket(server, operator);
 
