@@ -65,6 +65,17 @@ test('check 9: activating a second program on a fan is refused and names the fir
   expect(screen.getByRole('switch', { name: 'Enable Night' })).not.toBeChecked();
 });
 
+test('the switch of an active program names the fans before it deactivates', async () => {
+  await farm.addActiveProgram();
+  await openPrograms('operator');
+
+  fireEvent.press(await screen.findByRole('switch', { name: 'Enable Cooling', disabled: false }));
+  await screen.findByText(/no longer follow the temperature: Fan 1\./);
+  await pressButton('Deactivate');
+
+  expect(await screen.findByText('Inactive')).toBeOnTheScreen();
+});
+
 test('the editor stores a program from a template with a threshold typed in °F', async () => {
   await openPrograms('admin', 'F');
   await pressButton('New program');

@@ -1,4 +1,4 @@
-import type { ProgramDefinition } from '@fanstead/domain/schemas/program';
+import type { ProgramDefinition } from '../schemas/program';
 
 export const TEMPLATE_NAMES = ['empty', 'dairySummer', 'winter'] as const;
 export type TemplateName = (typeof TEMPLATE_NAMES)[number];

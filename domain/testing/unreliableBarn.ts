@@ -62,7 +62,8 @@ export function runUnreliableBarn(
     const report = { ...state, error };
     const previous = stored.devices[id]!.reported;
     const device = { ...stored.devices[id]!, reported: applyReport(previous, report, nowMs) };
-    stored.devices[id] = resolveCommand(device, { report, previous, current: device.reported })?.device ?? device;
+    stored.devices[id] =
+      resolveCommand(device, { report, previous, current: device.reported, receivedAtMs: nowMs })?.device ?? device;
   }
 
   function executeCommand({ deviceId, action, value }: Command): void {

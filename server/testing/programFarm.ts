@@ -5,7 +5,7 @@ import type { TestDevice } from './fixtures';
 import type { TestFarm } from './testFarm';
 import type { TestServer } from './testServer';
 
-export interface ProgramFarm extends TestFarm {
+interface ProgramFarm extends TestFarm {
   fan: TestDevice;
   sensor: TestDevice;
   /** Creates the draft "Cooling" for `fan` and `sensor`, with the rules 25 °C -> 50 % and 30 °C -> 100 %. */
