@@ -1,7 +1,7 @@
 import { ALARM_KINDS_BY_PRIORITY } from '@fanstead/domain/alarms/alarmPriority';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBarnOptions } from '@/components/barns/useBarnOptions';
+import { BarnFilterChip } from '@/components/barns/BarnFilterChip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { FilterChip } from '@/components/common/FilterChip';
 import type { AlarmFilter } from '@/services/alarmsApi';
@@ -13,7 +13,6 @@ interface AlarmFiltersProps {
 
 export function AlarmFilters({ filter, onChange }: AlarmFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const { barnOptions } = useBarnOptions();
   return (
     <ChipRow>
       <FilterChip
@@ -23,13 +22,7 @@ export function AlarmFilters({ filter, onChange }: AlarmFiltersProps): ReactElem
         value={filter.kind ?? null}
         onChange={(kind) => onChange({ kind: kind ?? undefined })}
       />
-      <FilterChip
-        label={t('devices.filters.barn')}
-        allLabel={t('devices.filters.allBarns')}
-        options={barnOptions}
-        value={filter.barnId ?? null}
-        onChange={(barnId) => onChange({ barnId: barnId ?? undefined })}
-      />
+      <BarnFilterChip barnId={filter.barnId} onChange={onChange} />
     </ChipRow>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ALARM_ICONS, formatAlarmLocation } from '@/components/alarms/alarmAppearance';
 import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { useActiveAlarms } from '@/hooks/useAlarms';
@@ -15,7 +16,6 @@ export function AlarmBanner({ barnId }: { barnId: string | undefined }): ReactEl
   const [alarm, ...otherAlarms] = useActiveAlarms({ barnId }).data ?? [];
   if (!alarm) return null;
 
-  const title = t(`alarms.kinds.${alarm.kind}`);
   return (
     <Touchable
       onPress={() => navigation.navigate('Tabs', { screen: 'Alarms', params: { barnId } })}
@@ -24,13 +24,17 @@ export function AlarmBanner({ barnId }: { barnId: string | undefined }): ReactEl
       <Icon name={ALARM_ICONS[alarm.kind]} color="inverse" />
       <View className="flex-1">
         <AppText variant="strong" color="inverse">
-          {otherAlarms.length > 0 ? t('dashboard.alarmAndMore', { title, moreCount: otherAlarms.length }) : title}
+          {t(`alarms.kinds.${alarm.kind}`)}
         </AppText>
         <AppText variant="small" color="inverse">
           {formatAlarmLocation(alarm)}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={20} color="inverse" />
+      {otherAlarms.length > 0 ? (
+        <Badge tone="danger" label={t('dashboard.moreAlarms', { moreCount: otherAlarms.length })} />
+      ) : (
+        <Icon name="chevron-forward" size={20} color="inverse" />
+      )}
     </Touchable>
   );
 }

@@ -23,10 +23,10 @@ export function DashboardHeader(): ReactElement {
         <Avatar name={displayName} online={isOnline} />
       </Touchable>
       <View className="flex-1">
-        <AppText role="heading" variant="heading" numberOfLines={1}>
+        <AppText variant="small" color="muted" numberOfLines={1}>
           {t('dashboard.greeting', { name: displayName })}
         </AppText>
-        <AppText variant="small" color="muted" numberOfLines={1}>
+        <AppText role="heading" variant="heading" numberOfLines={2}>
           {companyName}
         </AppText>
       </View>

@@ -1,10 +1,10 @@
 import type { ChartRange } from '@fanstead/domain/schemas/common';
 import type { DashboardPoint } from '@fanstead/domain/schemas/dashboard';
-import { convertFromCelsius } from '@fanstead/domain/units';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ChartSeries } from '@/components/common/chart/chartSeries';
+import { createTemperatureSeries } from '@/components/common/chart/temperatureSeries';
 import { TimeSeriesChart } from '@/components/common/chart/TimeSeriesChart';
 import { ChartRangeControl } from '@/components/common/ChartRangeControl';
 import { QueryState } from '@/components/common/QueryState';
@@ -18,17 +18,9 @@ const SKELETONS = [0, 1, 2].map((index) => <ChartSkeleton key={index} />);
 
 function ChartStack({ range, points }: { range: ChartRange; points: DashboardPoint[] }): ReactElement {
   const { t } = useTranslation();
-  const { tempUnit, tempUnitLabel } = useFormatter();
+  const formatter = useFormatter();
   const allSeries: ChartSeries[] = [
-    {
-      label: t('dashboard.averageTemperature'),
-      unit: tempUnitLabel,
-      fractionDigits: 1,
-      points: points.map(({ ts, tempC }) => ({
-        ts,
-        value: tempC === null ? null : convertFromCelsius(tempC, tempUnit),
-      })),
-    },
+    createTemperatureSeries(t('dashboard.averageTemperature'), points, formatter),
     {
       label: t('dashboard.totalPower'),
       unit: t('dashboard.kilowattUnit'),
