@@ -20,7 +20,7 @@ export const scenes: Scene[] = [
   createSetupScene('bulk', (t) => [
     'fs-fan-spare',
     'fs-sensor-spare',
-    t('deviceSetup.continue', { selectedCount: 2 }),
+    t('common.next'),
     t('barns.barn'),
     'Free-stall barn',
   ]),

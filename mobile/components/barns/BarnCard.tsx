@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { useIsNarrowWindow } from '@/components/common/useIsNarrowWindow';
 import { BarnIllustration } from '@/components/illustrations/BarnIllustration';
 import { useFormatter } from '@/hooks/useFormatter';
 import { StatusCountBadges } from './StatusCountBadges';
@@ -19,6 +20,12 @@ export function BarnCard({ barn }: { barn: Barn }): ReactElement {
   const navigation = useNavigation();
   const devices = useBarnDevices(barn.id);
   const { tempC, thi, isStale } = useBarnClimate(barn);
+  const isNarrowWindow = useIsNarrowWindow();
+  const temperature = (
+    <AppText variant="heading" color={isStale ? 'muted' : 'ink'}>
+      {formatTemperature(tempC)}
+    </AppText>
+  );
   return (
     <Card onPress={() => navigation.navigate('BarnDetail', { barnId: barn.id })} className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -28,10 +35,9 @@ export function BarnCard({ barn }: { barn: Barn }): ReactElement {
           <AppText variant="small" color="muted">
             {`${t(`species.${barn.species}`)} · ${t('barns.fanCount', { count: barn.fanCount })}`}
           </AppText>
+          {isNarrowWindow && temperature}
         </View>
-        <AppText variant="heading" color={isStale ? 'muted' : 'ink'}>
-          {formatTemperature(tempC)}
-        </AppText>
+        {!isNarrowWindow && temperature}
       </View>
       {devices.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5">

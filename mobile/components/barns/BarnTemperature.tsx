@@ -17,7 +17,7 @@ export function BarnTemperature({ barn, caption }: { barn: Barn; caption?: strin
       <MainFigure
         value={formatTemperature(tempC)}
         caption={tempC === null ? t('barns.noTemperature') : caption}
-        muted={isStale}
+        muted={isStale || tempC === null}
       />
       {thi !== null && <ThiBadge level={getThiLevel(barn.species, thi)} />}
     </View>

@@ -45,7 +45,8 @@ export function DeviceSetupScreen({ route, navigation }: ScreenProps<'DeviceSetu
       (controllerId === null || device.controllerId === controllerId) && matchesSearch(device.hardwareId, searchText),
   );
   const selectedDevices = devices.filter(isAddable).filter(selection.isSelected);
-  const hasTooMany = selectedDevices.length > MAX_BULK_DEVICE_COUNT;
+  const selectedCount = selectedDevices.length;
+  const hasTooMany = selectedCount > MAX_BULK_DEVICE_COUNT;
 
   function renderDevice(device: DiscoveredDevice): ReactElement {
     if (device.conflictingDeviceId !== null) {
@@ -90,7 +91,11 @@ export function DeviceSetupScreen({ route, navigation }: ScreenProps<'DeviceSetu
       : { illustration: ControllerIllustration, message: t('deviceSetup.nothingFound') };
 
   return (
-    <Screen live title={t('devices.add')}>
+    <Screen
+      live
+      title={t('devices.add')}
+      subtitle={selectedCount > 0 ? t('picker.selectedCount', { selectedCount }) : undefined}
+    >
       <RecordList
         records={matchingDevices}
         getKey={(device) => `${device.controllerId}/${device.hardwareId}`}
@@ -110,8 +115,8 @@ export function DeviceSetupScreen({ route, navigation }: ScreenProps<'DeviceSetu
           <SelectionLinks devices={matchingDevices.filter(isAddable)} selection={selection} />
           <Field error={hasTooMany ? t('validation.tooMany', { limit: MAX_BULK_DEVICE_COUNT }) : undefined}>
             <Button
-              label={t('deviceSetup.continue', { selectedCount: selectedDevices.length })}
-              disabled={selectedDevices.length === 0 || hasTooMany}
+              label={t('common.next')}
+              disabled={selectedCount === 0 || hasTooMany}
               onPress={() => navigation.navigate('BulkDeviceForm', { discoveredDevices: selectedDevices, barnId })}
             />
           </Field>

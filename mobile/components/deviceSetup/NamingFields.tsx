@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormNumberField, FormTextField } from '@/components/common/formFields';
+import { useFormatter } from '@/hooks/useFormatter';
 import { findNextNumber } from './bulkDevices';
 
 export function NamingFields({ type, existingNames }: { type: DeviceType; existingNames: string[] }): ReactElement {
   const { t } = useTranslation();
+  const { formatInputNumber } = useFormatter();
   const [{ name, value: prefix }] = useField<string>(`namings.${type}.prefix`);
   return (
     <View className="flex-row gap-3">
@@ -19,7 +21,7 @@ export function NamingFields({ type, existingNames }: { type: DeviceType; existi
           integer
           name={`namings.${type}.firstNumber`}
           label={t('deviceSetup.firstNumber')}
-          placeholder={String(findNextNumber(prefix, existingNames))}
+          placeholder={formatInputNumber(findNextNumber(prefix, existingNames))}
         />
       </View>
     </View>

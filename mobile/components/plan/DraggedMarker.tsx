@@ -1,6 +1,6 @@
 import type { Device } from '@fanstead/domain/schemas/device';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { AppText } from '@/components/common/AppText';
 import { DeviceSymbol } from '@/components/devices/DeviceSymbol';
@@ -18,8 +18,8 @@ export function DraggedMarker({ device, point, viewportSize: { width, height } }
     transform: [{ translateX: point.get().x - width / 2 }, { translateY: point.get().y - height / 2 }],
   }));
   return (
-    <Animated.View pointerEvents="none" style={[StyleSheet.absoluteFill, positionStyle]}>
-      <View className="flex-1 items-center justify-center">
+    <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
+      <Animated.View style={positionStyle}>
         <View className="h-20 w-20 items-center justify-center rounded-full border-2 border-accentStrong">
           <DeviceSymbol device={device} />
           <View className="absolute bottom-full w-64 items-center pb-2">
@@ -30,7 +30,7 @@ export function DraggedMarker({ device, point, viewportSize: { width, height } }
             </View>
           </View>
         </View>
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </View>
   );
 }
