@@ -62,15 +62,15 @@ describe('fan detail', () => {
 
     releaseSliderAt(60);
     await waitUntilCommandSent(fan);
-    expect(screen.getByText(PENDING_TEXT)).toBeVisible();
-    expect(screen.getByText('Stopped')).toBeVisible();
+    expect(screen.getByText(PENDING_TEXT)).toBeOnTheScreen();
+    expect(screen.getByText('Stopped')).toBeOnTheScreen();
 
     await farm.controller.sendReport(fan, { on: true, speedPct: 60, rpm: 200 });
     await screen.findByLabelText('RPM, 200');
     await farm.controller.sendReport(fan, { rpm: 840 });
     await screen.findByLabelText('RPM, 840');
     await waitUntilRemoved(PENDING_TEXT);
-    expect(screen.getByText('Running')).toBeVisible();
+    expect(screen.getByText('Running')).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Fan' })).toBeChecked();
     expect(screen.getByRole('adjustable', { name: 'Speed' })).toHaveAccessibilityValue({ text: /^60\s?%$/ });
     expect(phone.platform.playHaptic).toHaveBeenLastCalledWith('success');
@@ -102,8 +102,8 @@ describe('fan detail', () => {
   test('shows a relay fan with estimated values and without a slider', async () => {
     await openNewDevice({ speedControl: false, maxRpm: 900, ratedPowerW: 370 }, { on: true });
 
-    expect(screen.getByLabelText('RPM, ≈ 900, estimated')).toBeVisible();
-    expect(screen.getByLabelText('Power, ≈ 370 W, estimated')).toBeVisible();
+    expect(screen.getByLabelText('RPM, ≈ 900, estimated')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Power, ≈ 370 W, estimated')).toBeOnTheScreen();
     expect(screen.queryByRole('adjustable')).toBeNull();
   });
 });
@@ -117,7 +117,7 @@ describe('sprinkler detail', () => {
     await waitUntilCommandSent(sprinkler);
 
     expect(await farm.controller.acknowledgeCommands()).toMatchObject([{ action: 'sprinklerRun', value: 15 }]);
-    expect(await screen.findByLabelText('Time left, 15 min')).toBeVisible();
+    expect(await screen.findByLabelText('Time left, 15 min')).toBeOnTheScreen();
   });
 });
 
@@ -132,8 +132,8 @@ describe('maintenance lock', () => {
     await farm.controller.acknowledgeCommands();
 
     await waitUntilRemoved('Stop not confirmed');
-    expect(screen.getByText(/^Locked by Test operator/)).toBeVisible();
-    expect(screen.getByText('Belt change')).toBeVisible();
+    expect(screen.getByText(/^Locked by Test operator/)).toBeOnTheScreen();
+    expect(screen.getByText('Belt change')).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Fan' })).toBeDisabled();
   });
 
@@ -171,12 +171,12 @@ describe('manual override', () => {
     releaseSliderAt(80);
     await waitUntilCommandSent(fan);
     await farm.controller.acknowledgeCommands();
-    expect(await screen.findByText('Manual override')).toBeVisible();
-    expect(screen.getByText('Set by Test operator · 30 min left')).toBeVisible();
+    expect(await screen.findByText('Manual override')).toBeOnTheScreen();
+    expect(screen.getByText('Set by Test operator · 30 min left')).toBeOnTheScreen();
 
     await pressButton('Resume automatic');
     await waitUntilRemoved('Manual override');
-    expect(screen.getByText('Controls this device')).toBeVisible();
+    expect(screen.getByText('Controls this device')).toBeOnTheScreen();
   });
 });
 

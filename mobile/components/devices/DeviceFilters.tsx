@@ -2,7 +2,7 @@ import type { DeviceStatus } from '@fanstead/domain/devices/deviceStatus';
 import { deviceTypeSchema, type DeviceType } from '@fanstead/domain/schemas/device';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBarnOptions } from '@/components/barns/useBarnOptions';
+import { BarnFilterChip } from '@/components/barns/BarnFilterChip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { FilterChip } from '@/components/common/FilterChip';
 
@@ -22,7 +22,6 @@ interface DeviceFiltersProps {
 
 export function DeviceFilters({ filter, onChange }: DeviceFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const { barnOptions } = useBarnOptions();
   return (
     <ChipRow>
       <FilterChip
@@ -39,13 +38,7 @@ export function DeviceFilters({ filter, onChange }: DeviceFiltersProps): ReactEl
         value={filter.status ?? null}
         onChange={(status) => onChange({ status: status ?? undefined })}
       />
-      <FilterChip
-        label={t('devices.filters.barn')}
-        allLabel={t('devices.filters.allBarns')}
-        options={barnOptions}
-        value={filter.barnId ?? null}
-        onChange={(barnId) => onChange({ barnId: barnId ?? undefined })}
-      />
+      <BarnFilterChip barnId={filter.barnId} onChange={onChange} />
     </ChipRow>
   );
 }

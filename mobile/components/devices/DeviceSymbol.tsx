@@ -9,15 +9,26 @@ import { colors, shadows } from '@/theme/tokens';
 import { TONE_COLORS } from '@/theme/tones';
 import { LOCK_APPEARANCE, STATUS_APPEARANCES, TYPE_ICONS } from './deviceAppearance';
 
-interface StatusSymbolProps {
+interface SymbolOptions {
+  size?: number;
+  /** false keeps a running fan still, for a view with too many symbols to animate. */
+  animated?: boolean;
+}
+
+interface StatusSymbolProps extends SymbolOptions {
   type: DeviceType;
   status: DeviceStatus;
   locked?: boolean;
-  size?: number;
 }
 
 /** The type's icon on a disc in the status color. A corner symbol marks a lock and every status but `running`. */
-export function StatusSymbol({ type, status, locked = false, size = 36 }: StatusSymbolProps): ReactElement {
+export function StatusSymbol({
+  type,
+  status,
+  locked = false,
+  size = 36,
+  animated = true,
+}: StatusSymbolProps): ReactElement {
   const statusAppearance = STATUS_APPEARANCES[status];
   const cornerAppearance = locked ? LOCK_APPEARANCE : statusAppearance;
   const backgroundColor = colors[TONE_COLORS[statusAppearance.tone].foreground];
@@ -26,7 +37,7 @@ export function StatusSymbol({ type, status, locked = false, size = 36 }: Status
       className="items-center justify-center rounded-full border-2 border-page"
       style={[shadows.card, { width: size, height: size, backgroundColor }]}
     >
-      <Rotation active={type === 'fan' && status === 'running'}>
+      <Rotation active={animated && type === 'fan' && status === 'running'}>
         <Icon name={TYPE_ICONS[type]} size={Math.round(size * 0.6)} color="inverse" />
       </Rotation>
       {(locked || status !== 'running') && (
@@ -45,7 +56,7 @@ export function StatusSymbol({ type, status, locked = false, size = 36 }: Status
   );
 }
 
-export function DeviceSymbol({ device, size }: { device: Device; size?: number }): ReactElement {
+export function DeviceSymbol({ device, ...options }: SymbolOptions & { device: Device }): ReactElement {
   const status = useDeviceStatus(device);
-  return <StatusSymbol type={device.type} status={status} locked={device.maintenanceLock !== null} size={size} />;
+  return <StatusSymbol type={device.type} status={status} locked={device.maintenanceLock !== null} {...options} />;
 }
