@@ -22,7 +22,7 @@ const STYLES = {
   paragraph: 'margin:16px 0',
   note: 'margin:16px 0 0;color:#5B6270;font-size:14px',
   literal:
-    'margin:8px 0;padding:12px;border-radius:12px;background:#F4F4F4;font:600 18px/1.4 ui-monospace,Menlo,Consolas,monospace;text-align:center;-webkit-user-select:all;user-select:all',
+    'margin:8px 0;padding:12px;border-radius:12px;background:#F4F4F4;font:600 16px/1.4 ui-monospace,Menlo,Consolas,monospace;text-align:center;-webkit-user-select:all;user-select:all',
   listItem: 'margin:8px 0',
   button:
     'display:block;margin:24px 0;padding:13px 24px;border-radius:25px;background:#007F62;color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none',

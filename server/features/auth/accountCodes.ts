@@ -1,10 +1,9 @@
-import { randomInt } from 'node:crypto';
 import { ACCOUNT_CODE_ALPHABET, ACCOUNT_CODE_LENGTH } from '@fanstead/domain/accounts/accountCodes';
 import { DomainError } from '@fanstead/domain/errors';
+import { generateRandomText } from '../../secrets';
 
 export function generateAccountCode(): string {
-  const indexes = Array.from({ length: ACCOUNT_CODE_LENGTH }, () => randomInt(ACCOUNT_CODE_ALPHABET.length));
-  return indexes.map((index) => ACCOUNT_CODE_ALPHABET[index]).join('');
+  return generateRandomText(ACCOUNT_CODE_ALPHABET, ACCOUNT_CODE_LENGTH);
 }
 
 /** Returns the record that a code belongs to. An unknown, a used and an expired code throw the same error. */
