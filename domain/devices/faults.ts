@@ -29,7 +29,10 @@ export function getValveDeadlineMs({ type, reported, valveCloseAt }: DeviceSnaps
   return Math.max(openedAtMs, valveCloseAt === null ? 0 : Date.parse(valveCloseAt));
 }
 
-/** Derives the fault of an online device from stored timestamps, so that it survives a restart. */
+/**
+ * Derives the fault of an online device from stored timestamps, so that it survives a restart.
+ * A new fault of a fan or valve also needs its precondition in the server's `findDeviceIdsToEvaluate`.
+ */
 export function deriveFault(device: DeviceSnapshot, reported: ReportedState, nowMs: number): DerivedFault | null {
   if (device.type === 'sensor') return hasInvalidReading(reported, nowMs) ? 'invalidReading' : null;
   if (device.type === 'fan' && isStalled(reported, nowMs)) return 'stalled';

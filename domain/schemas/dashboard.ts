@@ -20,7 +20,7 @@ const liveFiguresSchema = z.object({
 });
 export type LiveFigures = z.infer<typeof liveFiguresSchema>;
 
-/** The interval that starts at `ts`: the mean over sensors, the sum over fans and the mean over running fans. */
+/** `tempC` is the mean over sensors, `powerW` the sum over fans and `rpm` the mean over running fans. */
 const dashboardPointSchema = z.object({
   ts: timestampSchema,
   tempC: z.number().nullable(),

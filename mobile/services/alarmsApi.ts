@@ -6,9 +6,9 @@ const ACTIVE_PAGE_SIZE = 500;
 const CLEARED_PAGE_SIZE = 30;
 
 export type AlarmFilter = Pick<AlarmQuery, 'kind' | 'barnId'>;
-export type AlarmCursor = Pick<AlarmQuery, 'status' | 'createdBefore'>;
+type AlarmCursor = Pick<AlarmQuery, 'status' | 'createdBefore'>;
 
-export interface AlarmPage {
+interface AlarmPage {
   alarms: Alarm[];
   /** null on the last page. */
   nextCursor: AlarmCursor | null;

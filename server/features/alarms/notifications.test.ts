@@ -141,6 +141,19 @@ describe('alarm mail', () => {
     expect(await getSubjects()).toHaveLength(1);
   });
 
+  it('repeats an uncleared highTemp alarm 45 min after its acknowledgement, across a restart', async () => {
+    const sensor = await farm.addDevice({ type: 'sensor' });
+    await keepReporting(sensor, { tempC: 36 }, 8);
+    const [alarm] = (await farm.admin.api.get('/alarms')).body;
+    await farm.admin.api.post(`/alarms/${alarm.id}/acknowledge`);
+    await server.restart(45 * MINUTE_MS - 2 * CYCLE_MS);
+
+    await server.clock.jump(CYCLE_MS);
+    expect(await getSubjects()).toHaveLength(1);
+    await server.clock.jump(CYCLE_MS);
+    expect(await getSubjects()).toHaveLength(2);
+  });
+
   it('does not repeat after the alarm has cleared', async () => {
     const fan = await raiseAndMailOfflineAlarm();
 

@@ -7,7 +7,7 @@ import type { RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 
 /** A barn, or the whole farm when `barnId` is absent. */
-export interface Area {
+interface Area {
   companyId: string;
   barnId?: string;
 }
