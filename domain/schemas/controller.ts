@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, nameSchema, timestampSchema } from './common';
 
-export const protocolSchema = z.enum(['native', 'tasmota', 'shelly']);
+const protocolSchema = z.enum(['native', 'tasmota', 'shelly']);
 export type Protocol = z.infer<typeof protocolSchema>;
 
 /** Held in the server's memory: the counters restart with the server. */

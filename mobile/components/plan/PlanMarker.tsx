@@ -7,7 +7,7 @@ import { useDeviceAgeText } from '@/components/devices/DeviceAge';
 import { DeviceSymbol } from '@/components/devices/DeviceSymbol';
 import { useLiveValue } from '@/components/devices/useLiveValue';
 import { useDeviceStatus } from '@/hooks/useDeviceState';
-import type { PlacedDevice } from './markerLayout';
+import { MARKER_SIZE, type PlacedDevice } from './markerLayout';
 import type { Size } from './planGeometry';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
@@ -73,7 +73,8 @@ export const PlanMarker = memo(function PlanMarker(props: PlanMarkerProps): Reac
         className="items-center"
       >
         {isSelected && <View className="absolute -inset-2 rounded-full border-2 border-accentStrong bg-accentSoft" />}
-        <DeviceSymbol device={device} size={size} />
+        {/* The compact markers of a crowded plan do not rotate: each rotation is an update in every frame. */}
+        <DeviceSymbol device={device} size={size} animated={size === MARKER_SIZE} />
         {hasLabel && (
           <View pointerEvents="none" className="absolute top-full w-28 items-center">
             <View className="rounded-badge border border-divider bg-page px-1">

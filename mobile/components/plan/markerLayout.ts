@@ -1,7 +1,7 @@
 import type { Device } from '@fanstead/domain/schemas/device';
 import { MAX_SCALE, type Position, type Size } from './planGeometry';
 
-const MARKER_SIZE = 30;
+export const MARKER_SIZE = 30;
 const COMPACT_MARKER_SIZE = 20;
 const MAX_FULL_SIZE_MARKER_COUNT = 40;
 const LABEL_SIZE: Size = { width: 48, height: 15 };

@@ -4,7 +4,7 @@ import type { Insertable, Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DeviceTables } from './tables';
 
-export type NewDeviceRow = Insertable<DeviceTables['devices']>;
+type NewDeviceRow = Insertable<DeviceTables['devices']>;
 
 export async function findDeviceByHardwareIds(
   database: Database,
