@@ -1,4 +1,4 @@
-/* In a desktop window the app keeps a phone's width. The transform confines fixed-position dialogs to it. */
+/* In a desktop window the app keeps a phone's width. Containment confines fixed-position dialogs to it. */
 @media (min-width: 600px) {
   html {
     background: #21202b;
@@ -8,7 +8,7 @@
     width: 390px;
     margin: 0 auto;
     background: white;
-    transform: translateZ(0);
+    contain: paint;
   }
 }
 
