@@ -104,7 +104,7 @@ export function PlanEditorScreen({ route, navigation }: ScreenProps<'PlanEditor'
           <Notice tone="danger" message={getErrorMessage(saveMutation.error)} />
         </View>
       )}
-      <View pointerEvents={isSaving ? 'none' : 'auto'} className="flex-1">
+      <View pointerEvents={isSaving ? 'none' : 'auto'} className="flex-1 overflow-hidden">
         <RecordState query={barnsQuery} record={floor}>
           {(record) => <EditablePlan key={record.planImageUrl} floor={record} editor={editor} />}
         </RecordState>
