@@ -1,16 +1,16 @@
 import { formatTimestamp } from '@fanstead/domain/time';
-import sharp from 'sharp';
 import { createBarn, createCompany, createCredential, createDevice, createMember } from '../fixtures';
 import type { TestMember } from '../fixtures';
 import type { TestServer } from '../testServer';
 
-const planImage = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
-  .png()
-  .toBuffer();
+const WHITE_8_BY_8_PNG = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAgAAAAICAIAAABLbSncAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAD0lEQVQImWP4jwMwDC0JALoev0GybL49AAAAAElFTkSuQmCC',
+  'base64',
+);
 
 export function createPlanUpload(): FormData {
   const formData = new FormData();
-  formData.append('image', new Blob([planImage], { type: 'image/png' }), 'plan.png');
+  formData.append('image', new Blob([WHITE_8_BY_8_PNG], { type: 'image/png' }), 'plan.png');
   return formData;
 }
 
