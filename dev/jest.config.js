@@ -50,9 +50,5 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 90_000,
-  projects: [
-    createProject('ios', ['**/*.test.{ts,tsx}']),
-    // The files that hold the numbered acceptance checks run on both platforms.
-    createProject('android', ['**/*.checks.test.tsx']),
-  ],
+  projects: [createProject('ios', ['**/*.test.{ts,tsx}']), createProject('android', ['**/acceptance/checks.test.tsx'])],
 };

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import Slider from '@react-native-community/slider';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
@@ -19,4 +20,12 @@ export async function openTab(name: string): Promise<void> {
 
 export async function fillField(label: Name, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function releaseSliderAt(value: number): void {
+  fireEvent(screen.UNSAFE_getByType(Slider), 'slidingComplete', value);
+}
+
+export function waitUntilRemoved(text: Name): Promise<void> {
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }

@@ -16,6 +16,8 @@ export interface Phone {
   openLink(url: string): void;
   /** Waits until the app's storage contains `text`. Cache writes are throttled. */
   waitUntilStored(text: string): Promise<void>;
+  /** Waits until the server has answered a command request for `device`. */
+  waitUntilCommandSent(device: { id: string }): Promise<void>;
 }
 
 const networks: Network[] = [];
@@ -58,6 +60,7 @@ export async function createPhone(): Promise<Phone> {
     },
     openLink: (url) => void platform.events.emit('link', url),
     waitUntilStored: (text) => waitFor(() => expect([...platform.storage.items.values()].join()).toContain(text)),
+    waitUntilCommandSent: ({ id }) => waitFor(() => expect(network.requests).toContain(`POST /devices/${id}/commands`)),
   };
 }
 

@@ -1,30 +1,9 @@
-import { MINUTE_MS } from '@fanstead/domain/time';
 import { screen } from '@testing-library/react-native';
 import { fillField, openTab, pressButton, pressText } from './support/actions';
 import { startSignedIn } from './support/phone';
 import { backend, createFarm, server } from './support/server';
 
 const FAULT_REPORT = { on: false, fault: 'Motor overheated' };
-
-test('check 10: a sensor with no update for 5 minutes shows offline on the plan and raises an alarm', async () => {
-  const farm = await createFarm();
-  await backend.uploadPlan(farm, await backend.createBlankImage(80, 40).png().toBuffer());
-  const position = { floorId: farm.barn.floorId, posX: 0.5, posY: 0.5 };
-  await farm.addDevice({ type: 'sensor', name: 'Sensor 1', ...position }, { tempC: 21 });
-  await startSignedIn(farm.admin);
-  await openTab('Barns');
-  await pressText('Main barn');
-  await screen.findByRole('button', { name: /^Sensor 1, / });
-
-  await server.clock.jump(5 * MINUTE_MS);
-
-  expect(await screen.findByRole('button', { name: /^Sensor 1, Offline/ })).toBeOnTheScreen();
-  await pressButton('Back');
-  await openTab('Alarms');
-  expect(await screen.findByText('Check its power supply and the network.')).toBeOnTheScreen();
-  expect(screen.getByText('Sensor 1 · Main barn')).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Alarms' })).toHaveAccessibilityValue({ text: '1' });
-});
 
 test('the dashboard follows a sensor report', async () => {
   const farm = await createFarm();

@@ -1,16 +1,14 @@
 import type { Role } from '@fanstead/domain/schemas/common';
 import type { Report } from '@fanstead/domain/schemas/nativeProtocol';
 import type { TestDevice } from '@fanstead/server/testing/fixtures';
-import Slider from '@react-native-community/slider';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as liveValueModule from '@/components/devices/useLiveValue';
-import { fillField, openTab, pressButton, pressText } from './support/actions';
+import { fillField, openTab, pressButton, pressText, releaseSliderAt, waitUntilRemoved } from './support/actions';
 import { startSignedIn, type Phone } from './support/phone';
 import { backend, createFarm, server } from './support/server';
 
 const STOPPED_FAN = { on: false, speedPct: 0, rpm: 0 };
 const RUNNING_FAN = { on: true, speedPct: 50, rpm: 700 };
-const PENDING_TEXT = 'Waiting for the device…';
 
 let farm: Awaited<ReturnType<typeof createFarm>>;
 let phone: Phone;
@@ -32,69 +30,12 @@ async function openNewDevice(overrides: Partial<TestDevice>, firstReport?: Repor
   return device;
 }
 
-function releaseSliderAt(value: number) {
-  fireEvent(screen.UNSAFE_getByType(Slider), 'slidingComplete', value);
-}
-
-function waitUntilCommandSent(device: TestDevice) {
-  return waitFor(() => expect(phone.network.requests).toContain(`POST /devices/${device.id}/commands`));
-}
-
-function waitUntilRemoved(text: string) {
-  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
-}
-
 describe('fan detail', () => {
-  test('check 3: disables the switch and the slider for a viewer, and sends no command', async () => {
-    const fan = await openNewDevice({}, RUNNING_FAN, 'viewer');
-
-    fireEvent.press(screen.getByRole('switch', { name: 'Fan' }));
-    releaseSliderAt(60);
-
-    expect(screen.getByRole('switch', { name: 'Fan' })).toBeDisabled();
-    expect(screen.getByRole('adjustable', { name: 'Speed' })).toBeDisabled();
-    expect((await farm.admin.api.get(`/devices/${fan.id}/commands`)).body).toEqual([]);
-    expect(phone.network.requests).not.toContain(`POST /devices/${fan.id}/commands`);
-  });
-
-  test('check 4: shows a speed of 60 % as pending, then as running with a rising RPM', async () => {
-    const fan = await openNewDevice({}, STOPPED_FAN);
-
-    releaseSliderAt(60);
-    await waitUntilCommandSent(fan);
-    expect(screen.getByText(PENDING_TEXT)).toBeOnTheScreen();
-    expect(screen.getByText('Stopped')).toBeOnTheScreen();
-
-    await farm.controller.sendReport(fan, { on: true, speedPct: 60, rpm: 200 });
-    await screen.findByLabelText('RPM, 200');
-    await farm.controller.sendReport(fan, { rpm: 840 });
-    await screen.findByLabelText('RPM, 840');
-    await waitUntilRemoved(PENDING_TEXT);
-    expect(screen.getByText('Running')).toBeOnTheScreen();
-    expect(screen.getByRole('switch', { name: 'Fan' })).toBeChecked();
-    expect(screen.getByRole('adjustable', { name: 'Speed' })).toHaveAccessibilityValue({ text: /^60\s?%$/ });
-    expect(phone.platform.playHaptic).toHaveBeenLastCalledWith('success');
-  });
-
-  test('check 5: reverts the switch and shows "Device did not respond" after 10 s without a reply', async () => {
-    const fan = await openNewDevice({}, STOPPED_FAN);
-    fireEvent.press(screen.getByRole('switch', { name: 'Fan' }));
-    await waitUntilCommandSent(fan);
-
-    await server.clock.advance(9_999);
-    expect(screen.getByRole('switch', { name: 'Fan', busy: true })).toBeChecked();
-    await server.clock.advance(1);
-
-    // One is the toast, the other the row of the latest commands.
-    await waitFor(() => expect(screen.getAllByText('Device did not respond')).toHaveLength(2));
-    expect(screen.getByRole('switch', { name: 'Fan', busy: false })).not.toBeChecked();
-  });
-
   test("raises the speed by 5 % for a screen reader's increment action", async () => {
     const fan = await openNewDevice({}, RUNNING_FAN);
 
     fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
-    await waitUntilCommandSent(fan);
+    await phone.waitUntilCommandSent(fan);
 
     expect(await farm.controller.takeCommands()).toMatchObject([{ action: 'setSpeed', value: 55 }]);
   });
@@ -114,7 +55,7 @@ describe('sprinkler detail', () => {
 
     releaseSliderAt(15);
     await pressButton('Run for 15 min');
-    await waitUntilCommandSent(sprinkler);
+    await phone.waitUntilCommandSent(sprinkler);
 
     expect(await farm.controller.acknowledgeCommands()).toMatchObject([{ action: 'sprinklerRun', value: 15 }]);
     expect(await screen.findByLabelText('Time left, 15 min')).toBeOnTheScreen();
@@ -169,7 +110,7 @@ describe('manual override', () => {
     await activateProgram(fan);
 
     releaseSliderAt(80);
-    await waitUntilCommandSent(fan);
+    await phone.waitUntilCommandSent(fan);
     await farm.controller.acknowledgeCommands();
     expect(await screen.findByText('Manual override')).toBeOnTheScreen();
     expect(screen.getByText('Set by Test operator · 30 min left')).toBeOnTheScreen();

@@ -14,56 +14,9 @@ async function openPrograms(role: 'admin' | 'operator', tempUnit: 'C' | 'F' = 'C
   await openTab('Programs');
 }
 
-async function runTest(temperature: string) {
-  await pressButton('Test');
-  await fillField('Average temperature', temperature);
-  await pressButton('Run test');
-  await screen.findByText('Test passed');
-}
-
 async function fetchPrograms() {
   return (await farm.admin.api.get('/programs')).body;
 }
-
-test('check 7: a test at 27 °C shows "Set 50 %" for every target and sends no command', async () => {
-  const secondFan = await farm.addDevice({ name: 'Fan 2' }, { speedPct: 50 });
-  await farm.addProgram({ targetFanIds: [farm.fan.id, secondFan.id] });
-  await openPrograms('operator');
-  await pressText('Cooling');
-
-  await runTest('27');
-
-  expect(screen.getAllByText('Set 50 %')).toHaveLength(2);
-  expect(await farm.controller.takeCommands()).toEqual([]);
-});
-
-test('check 8: after an edit, Activate is disabled until a new test passes', async () => {
-  await farm.addTestedProgram();
-  await openPrograms('admin');
-  await pressText('Cooling');
-  await screen.findByRole('button', { name: 'Activate', disabled: false });
-
-  await pressButton('Edit program');
-  await fillField('Name', 'Edited');
-  await pressButton('Save');
-
-  await screen.findByText('Draft');
-  expect(screen.getByRole('button', { name: 'Activate' })).toBeDisabled();
-  await runTest('27');
-  await pressButton('Activate');
-  expect(await screen.findByText('Active')).toBeOnTheScreen();
-});
-
-test('check 9: activating a second program on a fan is refused and names the first', async () => {
-  await farm.addActiveProgram({ name: 'Day' });
-  await farm.addTestedProgram({ name: 'Night' });
-  await openPrograms('operator');
-
-  fireEvent.press(await screen.findByRole('switch', { name: 'Enable Night', disabled: false }));
-
-  expect(await screen.findByText('“Fan 1” is already controlled by the active program “Day”.')).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'Enable Night' })).not.toBeChecked();
-});
 
 test('the switch of an active program names the fans before it deactivates', async () => {
   await farm.addActiveProgram();
