@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Field, type FieldTexts } from './Field';
 import { InputPill, type InputPillProps } from './InputPill';
@@ -9,9 +10,9 @@ export interface TextFieldProps extends FieldTexts, Omit<InputPillProps, 'invali
 
 export function TextField({ label, error, hint, unit, ...inputProps }: TextFieldProps): ReactElement {
   const unitText = !!unit && (
-    <AppText color="muted" className="pe-4">
-      {unit}
-    </AppText>
+    <View className="pe-4">
+      <AppText color="muted">{unit}</AppText>
+    </View>
   );
   return (
     <Field label={label} error={error} hint={hint}>

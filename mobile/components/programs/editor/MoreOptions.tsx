@@ -24,7 +24,12 @@ function VentilationSection(): ReactElement {
       label={t('programs.minimumVentilation')}
       description={t('programEditor.ventilationHint')}
     >
-      <FormNumberField name="minimumVentilation.speedPct" label={t('deviceControls.speed')} unit="%" integer />
+      <FormNumberField
+        name="minimumVentilation.speedPct"
+        label={t('deviceControls.speed')}
+        unit={t('deviceMetrics.percentUnit')}
+        integer
+      />
       <FormNumberField
         name="minimumVentilation.runMin"
         label={t('programEditor.fanRunTime')}

@@ -34,7 +34,13 @@ export function OptionsStep({ options }: { options: DeviceOptions }): ReactEleme
       <ScheduleSection />
       <SprinklerSection valves={options.valves} />
       <Card>
-        <FormNumberField name="failSafeSpeedPct" label={t('programs.failSafe')} hint={failSafeHint} unit="%" integer />
+        <FormNumberField
+          name="failSafeSpeedPct"
+          label={t('programs.failSafe')}
+          hint={failSafeHint}
+          unit={t('deviceMetrics.percentUnit')}
+          integer
+        />
       </Card>
       <MoreOptions valves={options.valves} />
     </>

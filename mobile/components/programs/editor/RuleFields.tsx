@@ -32,7 +32,7 @@ export function RuleFields({ name }: { name: 'rules' | 'outsideScheduleRules' })
               name={`${name}.${index}.speedPct`}
               label={t('programEditor.ruleAction')}
               accessibilityLabel={t('programEditor.ruleSpeed', { number: index + 1 })}
-              unit="%"
+              unit={t('deviceMetrics.percentUnit')}
               integer
             />
           </View>
