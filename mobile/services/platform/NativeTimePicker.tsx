@@ -9,13 +9,18 @@ import { Dialog } from '@/components/common/Dialog';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { TimePickerProps } from './platformServices';
 
-/** The date is fixed, because today's could lack an hour after a daylight-saving change. */
+/**
+ * The picker works in UTC. A local date can lack an hour, and Hermes applies today's UTC offset to past
+ * dates while the native picker applies the historical one, which differs in Turkey.
+ */
+const PICKER_TIMEZONE = 'UTC';
+
 function parseTime(time: string): Date {
-  return moment(`2001-01-01T${time}`).toDate();
+  return moment.utc(`2001-01-01T${time}`).toDate();
 }
 
 function formatTime(date: Date): string {
-  return moment(date).locale('en').format('HH:mm');
+  return moment.utc(date).locale('en').format('HH:mm');
 }
 
 function AndroidTimePicker({ value, onConfirm, onCancel }: TimePickerProps): null {
@@ -23,6 +28,7 @@ function AndroidTimePicker({ value, onConfirm, onCancel }: TimePickerProps): nul
     DateTimePickerAndroid.open({
       mode: 'time',
       is24Hour: true,
+      timeZoneName: PICKER_TIMEZONE,
       value: parseTime(value),
       onValueChange: (_event, date) => onConfirm(formatTime(date)),
       onDismiss: onCancel,
@@ -56,6 +62,7 @@ function IosTimePicker({ title, value, onConfirm, onCancel }: TimePickerProps): 
       <DateTimePicker
         mode="time"
         display="spinner"
+        timeZoneName={PICKER_TIMEZONE}
         locale={LOCALES[language]}
         value={date}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
