@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import type { Option } from '@/components/common/option';
 
 /** Returns the zones that countries use, without historical aliases, plus UTC and `currentTimezone`. */
