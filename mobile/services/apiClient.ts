@@ -79,7 +79,7 @@ export function createApiClient({ store, settings, tokens, sendRequest }: ApiCli
         url,
         data,
         headers: { 'Content-Type': 'multipart/form-data' },
-        timeout: UPLOAD_TIMEOUT_MS,
+        timeoutMs: UPLOAD_TIMEOUT_MS,
         onUploadProgress: ({ progress = 0 }) => onProgress(progress),
       }),
     createImageSource: (path) => ({ uri: `${settings.getServerUrl()}${path}`, headers: createHeaders() }),
