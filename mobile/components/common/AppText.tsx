@@ -22,6 +22,15 @@ export const MAX_FONT_SCALE = 2;
 /** Large variants scale less, as they do in the system's own type scale. */
 const LARGE_VARIANT_FONT_SCALES: Partial<Record<TextVariant, number>> = { heading: 1.6, title: 1.4, figure: 1.1 };
 
+/** The line height of Rubik as a multiple of its font size. */
+const NATURAL_LINE_HEIGHT = 1.185;
+
+/** Replaces the line height of `variant` with margins of the same total height. */
+function createFittingStyle(variant: TextVariant): TextStyle {
+  const { fontFamily, fontSize, lineHeight } = VARIANT_STYLES[variant];
+  return { fontFamily, fontSize, marginVertical: Math.round((lineHeight - fontSize * NATURAL_LINE_HEIGHT) / 2) };
+}
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
@@ -38,11 +47,13 @@ export function AppText({
 }: AppTextProps): ReactElement {
   // React Native mirrors `left` in a right-to-left layout. The default, `auto`, follows the system language on iOS.
   const alignmentClassName = centered ? 'text-center' : 'text-left';
+  // With a fixed line height, a rounding error in the layout makes iOS shrink the text to 4 points.
+  const variantStyle = textProps.adjustsFontSizeToFit ? createFittingStyle(variant) : VARIANT_STYLES[variant];
   return (
     <Text
       maxFontSizeMultiplier={LARGE_VARIANT_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       className={`${alignmentClassName} ${className}`}
-      style={[VARIANT_STYLES[variant], { color: colors[color] }, style]}
+      style={[variantStyle, { color: colors[color] }, style]}
       {...textProps}
     />
   );

@@ -10,7 +10,8 @@ import { ErrorRevealContext } from './useErrorReveal';
 const FADE_DURATION_MS = 150;
 const ILLUSTRATION_SIZE = 112;
 const WINDOW_MARGIN = 20;
-const MODAL_STYLE: ViewStyle = { margin: 0 };
+// The library's own backdrop flashes when it fades out on a phone, so it only takes the taps and the content is tinted.
+const MODAL_STYLE: ViewStyle = { margin: 0, backgroundColor: 'rgba(0, 0, 0, 0.5)' };
 const CONTAINER_STYLE: ViewStyle = { flex: 1, justifyContent: 'center', paddingHorizontal: WINDOW_MARGIN };
 
 interface DialogProps {
@@ -76,7 +77,7 @@ export function Dialog(props: DialogProps): ReactElement {
       animationOutTiming={FADE_DURATION_MS}
       backdropTransitionInTiming={FADE_DURATION_MS}
       backdropTransitionOutTiming={FADE_DURATION_MS}
-      backdropOpacity={0.5}
+      backdropColor="transparent"
       deviceHeight={frame.height}
       style={MODAL_STYLE}
     >

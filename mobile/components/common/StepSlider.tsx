@@ -1,7 +1,10 @@
 import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { useIsRtl } from '@/hooks/useIsRtl';
+import { usePlatform } from '@/hooks/usePlatform';
+import { isRtlLanguage, selectSupportedLanguage } from '@/i18n/languages';
 import { colors, sizes } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Field, type FieldTexts } from './Field';
@@ -24,10 +27,18 @@ interface StepSliderProps extends SliderControlProps {
   formatValue: (value: number) => string;
 }
 
+/** The iOS slider takes its direction from the phone's language, not from the layout around it. */
+function useIsSliderInverted(): boolean {
+  const { getDeviceLanguageCodes } = usePlatform();
+  const [isPhoneRtl] = useState(() => isRtlLanguage(selectSupportedLanguage(getDeviceLanguageCodes())));
+  return useIsRtl() !== isPhoneRtl && Platform.OS === 'ios';
+}
+
 /** A slider between two step buttons, which make an exact value easy to set with gloves. */
 export function StepSlider(props: StepSliderProps): ReactElement {
   const { label, error, hint, value, onChange, disabled = false, minimum, maximum, step, formatValue } = props;
   const { t } = useTranslation();
+  const isInverted = useIsSliderInverted();
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const color = disabled ? 'muted' : 'accentStrong';
   // A device can report a value between two steps.
@@ -83,6 +94,7 @@ export function StepSlider(props: StepSliderProps): ReactElement {
             onSlidingStart={setDraggedValue}
             onValueChange={(thumbValue) => setDraggedValue((lastValue) => (lastValue === null ? null : thumbValue))}
             onSlidingComplete={selectValue}
+            inverted={isInverted}
             tapToSeek
             thumbSize={THUMB_SIZE}
             minimumTrackTintColor={colors[color]}
