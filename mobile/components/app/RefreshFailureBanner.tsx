@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { hasErrorCode } from '@/services/apiError';
 
 /** A query without data shows its own error, and the query of a deleted record is about to be unmounted. */
@@ -23,11 +24,12 @@ export function RefreshFailureBanner(): ReactElement | null {
     useCallback((onChange) => queryCache.subscribe(notifyManager.batchCalls(onChange)), [queryCache]),
     () => queryCache.findAll(FAILED_REFETCHES).length > 0,
   );
+  useAnnouncement(hasFailedRefetch ? t('errors.refreshFailed') : null);
   if (!hasFailedRefetch) return null;
 
   return (
     <View className="mb-2 flex-row items-center bg-warningSoft pe-2 ps-gutter">
-      <AppText role="alert" aria-live="polite" variant="label" className="flex-1 py-2">
+      <AppText role="alert" variant="label" className="flex-1 py-2">
         {t('errors.refreshFailed')}
       </AppText>
       <Button

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { PickerDialog } from '@/components/common/PickerDialog';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
 import type { PlanEditor } from './usePlanEditor';
 
 function getInstruction(t: TFunction, { selection, isRowStarted }: PlanEditor): string {
@@ -21,15 +22,16 @@ export function SelectionBar({ editor }: { editor: PlanEditor }): ReactElement {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const placedDevice = selection.find(({ posX }) => posX !== null);
+  const instruction = getInstruction(t, editor);
+  useAnnouncement(instruction);
   return (
     <View className="min-h-16 flex-row items-center gap-3">
       <AppText
-        aria-live="polite"
         variant={selection.length > 0 ? 'label' : 'small'}
         color={selection.length > 0 ? 'accentStrong' : 'muted'}
         className="flex-1"
       >
-        {getInstruction(t, editor)}
+        {instruction}
       </AppText>
       {placedDevice && (
         <Button compact variant="outline" label={t('plan.unplace')} onPress={() => moveDevice(placedDevice.id, null)} />
