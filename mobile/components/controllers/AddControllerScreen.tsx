@@ -10,6 +10,7 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { Spinner } from '@/components/common/Spinner';
 import { StepIndicator } from '@/components/common/StepIndicator';
 import { ControllerIllustration } from '@/components/illustrations/ControllerIllustration';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { ConnectionState } from './ConnectionState';
 import { ControllerSettings } from './ControllerSettings';
 import { ControllerTypeStep } from './ControllerTypeStep';
@@ -61,6 +62,8 @@ export function AddControllerScreen(): ReactElement {
   // The password is held only here, never in the persisted query cache.
   const [credential, setCredential] = useState<ControllerCredential | null>(null);
   const liveController = useControllers().data?.find(({ id }) => id === credential?.id);
+  const openPreviousStep = step === 'connection' ? () => setStep('settings') : undefined;
+  useHardwareBack(openPreviousStep);
 
   function showSettings(createdCredential: ControllerCredential): void {
     setCredential(createdCredential);
@@ -68,7 +71,7 @@ export function AddControllerScreen(): ReactElement {
   }
 
   return (
-    <Screen live title={t('controllers.add')} onBack={step === 'connection' ? () => setStep('settings') : undefined}>
+    <Screen live title={t('controllers.add')} onBack={openPreviousStep}>
       <View className="px-gutter pb-2">
         <StepIndicator
           labels={STEPS.map((name) => t(`controllers.steps.${name}`))}

@@ -1,5 +1,6 @@
 import { setNestedObjectValues, type FormikProps } from 'formik';
 import { useState, type ComponentType } from 'react';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import type { DeviceOptions, ProgramFormValues } from './formValues';
 import { OptionsStep } from './OptionsStep';
 import { RulesStep } from './RulesStep';
@@ -54,6 +55,8 @@ export function useEditorSteps(form: FormikProps<ProgramFormValues>): EditorStep
   function openStep(index: number): void {
     void validateStepsBefore(index, () => setPosition({ stepIndex: index, wasRefused: false }));
   }
+
+  useHardwareBack(stepIndex > 0 ? () => openStep(stepIndex - 1) : undefined);
 
   const hasError = EDITOR_STEPS[stepIndex]?.fieldNames.some((name) => form.errors[name]) === true;
   return {
