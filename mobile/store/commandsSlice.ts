@@ -8,7 +8,7 @@ interface CommandsState {
   /** In order of arrival. */
   commandIds: string[];
   pendingIdsByDeviceId: Record<string, string>;
-  /** Single commands from this phone whose result the user has not been shown yet. */
+  /** Commands from this phone whose result the user has not been shown yet. */
   awaitedIds: string[];
 }
 
@@ -38,8 +38,8 @@ export const commandsSlice = createSlice({
       storeCommand(state, action.payload);
       state.awaitedIds.push(action.payload.id);
     },
-    commandResultShown(state, action: PayloadAction<string>) {
-      state.awaitedIds = state.awaitedIds.filter((id) => id !== action.payload);
+    commandResultsShown(state, action: PayloadAction<string[]>) {
+      state.awaitedIds = state.awaitedIds.filter((id) => !action.payload.includes(id));
     },
   },
   selectors: {
@@ -48,10 +48,10 @@ export const commandsSlice = createSlice({
       return command?.status === 'pending' ? command : null;
     },
     selectAllPendingCommands: (state) => Object.values(state.commandsById).filter(({ status }) => status === 'pending'),
-    selectUnshownResult: (state) =>
-      state.awaitedIds.map((id) => state.commandsById[id]).find((command) => command && command.status !== 'pending'),
+    selectUnshownResults: (state) =>
+      state.awaitedIds.flatMap((id) => state.commandsById[id] ?? []).filter(({ status }) => status !== 'pending'),
   },
 });
 
-export const { commandsReceived, commandSent, commandResultShown } = commandsSlice.actions;
-export const { selectPendingCommand, selectAllPendingCommands, selectUnshownResult } = commandsSlice.selectors;
+export const { commandsReceived, commandSent, commandResultsShown } = commandsSlice.actions;
+export const { selectPendingCommand, selectAllPendingCommands, selectUnshownResults } = commandsSlice.selectors;

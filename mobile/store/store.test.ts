@@ -1,7 +1,7 @@
 import type { Membership, UserProfile } from '@fanstead/domain/schemas/auth';
 import type { Command } from '@fanstead/domain/schemas/command';
 import type { DeviceState } from '@fanstead/domain/schemas/device';
-import { commandSent, commandsReceived, selectPendingCommand, selectUnshownResult } from './commandsSlice';
+import { commandSent, commandsReceived, selectPendingCommand, selectUnshownResults } from './commandsSlice';
 import { devicesFetched, devicesRequested, deviceStateReceived, selectDeviceState } from './deviceStatesSlice';
 import { sessionChanged } from './sessionSlice';
 import { createAppStore, type AppStore } from './store';
@@ -60,7 +60,7 @@ describe('commands', () => {
     store.dispatch(commandSent(createCommand('first', 'pending')));
 
     expect(selectPendingCommand(store.getState(), 'fan')).toBeNull();
-    expect(selectUnshownResult(store.getState())).toEqual(createCommand('first', 'failed'));
+    expect(selectUnshownResults(store.getState())).toEqual([createCommand('first', 'failed')]);
   });
 
   test('the result of a superseded command leaves the newer command pending', () => {
@@ -77,7 +77,7 @@ describe('commands', () => {
 
     store.dispatch(commandsReceived([createCommand('first', 'timeout')]));
 
-    expect(selectUnshownResult(store.getState())).toBeUndefined();
+    expect(selectUnshownResults(store.getState())).toEqual([]);
   });
 
   test('only the latest 2,000 commands are kept', () => {
