@@ -33,6 +33,7 @@ export function LinkHandler(): ReactElement {
       title={t('accountLink.title')}
       message={t('accountLink.message')}
       confirmLabel={t('accountLink.confirm')}
+      worksOffline
       onConfirm={() => link && void changeServerUrl(link.serverUrl)}
       onCancel={dismissLink}
     >

@@ -16,7 +16,7 @@ import { PlanSection } from '@/components/plan/PlanSection';
 import { useBarns } from '@/hooks/useBarns';
 import { useBarnSubscription } from '@/hooks/useBarnSubscription';
 import { useDevices } from '@/hooks/useDevices';
-import { useCanManage } from '@/hooks/usePermission';
+import { useCanManage, usePermission } from '@/hooks/usePermission';
 import type { ScreenProps } from '@/navigation/types';
 import { BarnFigures } from './BarnFigures';
 import { BarnGroupChips } from './BarnGroupChips';
@@ -26,16 +26,18 @@ function BarnDetail({ barn }: { barn: Barn }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const isAdmin = usePermission('manage');
   const canManage = useCanManage();
   const devicesQuery = useDevices();
   const devices = useBarnDevices(barn.id);
 
-  const addButton = canManage && (
+  const addButton = isAdmin && (
     <Button
       variant="link"
       icon="add"
       label={t('devices.add')}
       className="-me-4 shrink"
+      disabled={!canManage}
       onPress={() => navigation.navigate('DeviceSetup', { barnId: barn.id })}
     />
   );

@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IllustrationProps } from '@/components/illustrations/RoundIllustration';
+import { useIsOnline } from '@/hooks/useConnection';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -17,7 +18,10 @@ export interface ConfirmDialogProps {
   onCancel: () => void;
   illustration?: ComponentType<IllustrationProps>;
   destructive?: boolean;
+  /** A request in progress cannot be canceled, so the dialog stays open for its result. */
   loading?: boolean;
+  /** The action needs no server, so it stays enabled without a connection. */
+  worksOffline?: boolean;
   /** The failure of the confirmed action. A toast would be covered by the dialog. */
   error?: string | null;
   children?: ReactNode;
@@ -32,15 +36,19 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
     onCancel,
     destructive,
     loading,
+    worksOffline,
     error,
     children,
     ...dialogProps
   } = props;
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   return (
     <Dialog
       {...dialogProps}
-      onClose={onCancel}
+      onClose={() => {
+        if (!loading) onCancel();
+      }}
       footer={
         <>
           {!!error && <Notice tone="danger" message={error} />}
@@ -48,9 +56,10 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
             label={confirmLabel}
             variant={destructive ? 'destructive' : 'primary'}
             loading={loading}
+            disabled={!isOnline && !worksOffline}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel ?? t('common.cancel')} variant="cancel" onPress={onCancel} />
+          <Button label={cancelLabel ?? t('common.cancel')} variant="cancel" disabled={loading} onPress={onCancel} />
         </>
       }
     >

@@ -66,8 +66,7 @@ export function DeleteButton(props: DeleteButtonProps): ReactElement {
         loading={mutation.isPending}
         error={mutation.error && getErrorMessage(mutation.error)}
         onConfirm={() => mutation.mutate()}
-        // A request in progress cannot be canceled, so the dialog stays until its result.
-        onCancel={() => onDialogToggle(mutation.isPending)}
+        onCancel={() => onDialogToggle(false)}
       />
     </>
   );

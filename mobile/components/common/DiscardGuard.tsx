@@ -24,6 +24,7 @@ export function DiscardGuard({ enabled }: { enabled: boolean }): ReactElement {
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
       destructive
+      worksOffline
       onConfirm={discardChanges}
       onCancel={() => setBlockedAction(null)}
     />

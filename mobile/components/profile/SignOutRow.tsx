@@ -17,6 +17,7 @@ export function SignOutRow(): ReactElement {
         message={t('profile.signOutMessage')}
         confirmLabel={t('profile.signOut')}
         destructive
+        worksOffline
         onConfirm={() => void signOut()}
         onCancel={() => setIsConfirming(false)}
       />
