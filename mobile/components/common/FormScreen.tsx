@@ -1,36 +1,11 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, View, type ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
+import { FormContent, type FormContentProps } from './FormContent';
 import { Screen, type ScreenProps } from './Screen';
-import { ScrollContent } from './ScrollContent';
-import { ErrorRevealContext, type InvalidField } from './useErrorReveal';
 
-interface FormScreenProps extends ScreenProps {
-  /** The form's buttons. They scroll with the fields, which leaves a small phone usable with the keyboard open. */
-  footer?: ReactNode;
-}
-
-/** A scrolling screen that brings the first invalid field of a refused submission into view. */
-export function FormScreen({ footer, children, ...screenProps }: FormScreenProps): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const revealedSubmitCountRef = useRef(0);
-
-  // Fields report in the order of the tree, so the first report of a submission is the topmost field.
-  function revealError({ view, error, submitCount }: InvalidField): void {
-    if (revealedSubmitCountRef.current === submitCount || contentRef.current === null) return;
-    revealedSubmitCountRef.current = submitCount;
-    AccessibilityInfo.announceForAccessibility(error);
-    view.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
-  }
-
+export function FormScreen({ footer, children, ...screenProps }: ScreenProps & FormContentProps): ReactElement {
   return (
     <Screen {...screenProps}>
-      <ScrollContent ref={scrollViewRef}>
-        <View ref={contentRef} className="grow gap-4">
-          <ErrorRevealContext value={revealError}>{children}</ErrorRevealContext>
-        </View>
-        {!!footer && <View className="gap-3 pt-4">{footer}</View>}
-      </ScrollContent>
+      <FormContent footer={footer}>{children}</FormContent>
     </Screen>
   );
 }

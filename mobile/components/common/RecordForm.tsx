@@ -1,11 +1,10 @@
 import { FormikProvider, type FormikProps } from 'formik';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useIsOnline } from '@/hooks/useConnection';
 import { DeleteButton, type Deletion } from './DeleteButton';
 import { DiscardGuard } from './DiscardGuard';
-import { ScrollContent } from './ScrollContent';
+import { FormContent } from './FormContent';
 import { SubmitButton } from './SubmitButton';
 
 interface RecordFormProps<Values> {
@@ -25,13 +24,16 @@ export function RecordForm<Values>({ form, submitLabel, deletion, children }: Re
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <FormikProvider value={form}>
-      <ScrollContent>
+      <FormContent
+        footer={
+          <>
+            <SubmitButton label={submitLabel ?? t('common.save')} disabled={!isOnline} />
+            {deletion && <DeleteButton {...deletion} isDialogOpen={isDeleting} onDialogToggle={setIsDeleting} />}
+          </>
+        }
+      >
         {children}
-        <View className="mt-auto gap-3 pt-4">
-          <SubmitButton label={submitLabel ?? t('common.save')} disabled={!isOnline} />
-          {deletion && <DeleteButton {...deletion} isDialogOpen={isDeleting} onDialogToggle={setIsDeleting} />}
-        </View>
-      </ScrollContent>
+      </FormContent>
       <DiscardGuard enabled={form.dirty && !form.isSubmitting && !isDeleting} />
     </FormikProvider>
   );
