@@ -13,7 +13,6 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 
 export const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
-// The digits of the plain "ar" locale depend on the operating system version. Those of "ar-EG" are Arabic-Indic.
 export function isRtlLanguage(language: Language): boolean {
   return language === 'ar';
 }

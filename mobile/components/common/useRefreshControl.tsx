@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useIsOnline } from '@/hooks/useConnection';
 import { colors } from '@/theme/tokens';
 
 export type RefreshHandler = () => Promise<unknown>;
 
 /** Returns a pull-to-refresh control whose spinner follows the user's pull, not background refetches. */
 export function useRefreshControl(onRefresh?: RefreshHandler): ReactElement<RefreshControlProps> | undefined {
-  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
 
@@ -16,10 +14,9 @@ export function useRefreshControl(onRefresh?: RefreshHandler): ReactElement<Refr
     void onRefresh().finally(() => setIsRefreshing(false));
   };
 
-  // React Query pauses a refetch while offline, so its promise can stay pending indefinitely.
   return (
     <RefreshControl
-      refreshing={isRefreshing && isOnline}
+      refreshing={isRefreshing}
       onRefresh={handleRefresh}
       tintColor={colors.accentStrong}
       colors={[colors.accentStrong]}

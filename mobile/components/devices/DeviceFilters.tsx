@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BarnFilterChip } from '@/components/barns/BarnFilterChip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { FilterChip } from '@/components/common/FilterChip';
-
-const STATUSES: DeviceStatus[] = ['running', 'stopped', 'fault', 'offline'];
+import { DEVICE_STATUSES } from './deviceAppearance';
 
 /** An absent field matches every device. */
 export interface DeviceFilter {
@@ -34,7 +33,7 @@ export function DeviceFilters({ filter, onChange }: DeviceFiltersProps): ReactEl
       <FilterChip
         label={t('devices.filters.status')}
         allLabel={t('devices.filters.allStatuses')}
-        options={STATUSES.map((status) => ({ value: status, label: t(`deviceStatuses.${status}`) }))}
+        options={DEVICE_STATUSES.map((status) => ({ value: status, label: t(`deviceStatuses.${status}`) }))}
         value={filter.status ?? null}
         onChange={(status) => onChange({ status: status ?? undefined })}
       />

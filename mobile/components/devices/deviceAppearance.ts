@@ -5,6 +5,8 @@ import type { Tone } from '@/theme/tones';
 
 export const TYPE_ICONS: Record<DeviceType, IconName> = { fan: 'fan', sprinkler: 'water', sensor: 'thermometer' };
 
+export const DEVICE_STATUSES: DeviceStatus[] = ['running', 'stopped', 'fault', 'offline'];
+
 /** Each status has a symbol, so that it never depends on color alone. */
 export const STATUS_APPEARANCES: Record<DeviceStatus, { tone: Tone; icon: IconName }> = {
   running: { tone: 'success', icon: 'checkmark-circle' },

@@ -12,18 +12,15 @@ export function InvitationList({ invitations }: { invitations: Invitation[] }): 
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const cancellation = useApiMutation(['invitations'], cancelInvitation);
-  // The selection outlasts the dialog, whose text must not change during the closing animation.
   const [selectedInvitation, setSelectedInvitation] = useState<Invitation | null>(null);
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function openDialog(invitation: Invitation): void {
     cancellation.reset();
     setSelectedInvitation(invitation);
-    setIsConfirming(true);
   }
 
   function closeDialog(): void {
-    setIsConfirming(false);
+    setSelectedInvitation(null);
   }
 
   return (
@@ -32,19 +29,17 @@ export function InvitationList({ invitations }: { invitations: Invitation[] }): 
       {invitations.map((invitation) => (
         <InvitationCard key={invitation.id} invitation={invitation} onCancel={() => openDialog(invitation)} />
       ))}
-      {selectedInvitation && (
-        <DeleteDialog
-          visible={isConfirming}
-          title={t('members.withdrawTitle')}
-          message={t('members.withdrawMessage', { email: selectedInvitation.email })}
-          confirmLabel={t('members.withdraw')}
-          cancelLabel={t('members.keepInvitation')}
-          loading={cancellation.isPending}
-          error={cancellation.error && getErrorMessage(cancellation.error)}
-          onConfirm={() => cancellation.mutate(selectedInvitation.id, { onSuccess: closeDialog })}
-          onCancel={closeDialog}
-        />
-      )}
+      <DeleteDialog
+        visible={selectedInvitation !== null}
+        title={t('members.withdrawTitle')}
+        message={t('members.withdrawMessage', { email: selectedInvitation?.email })}
+        confirmLabel={t('members.withdraw')}
+        cancelLabel={t('members.keepInvitation')}
+        loading={cancellation.isPending}
+        error={cancellation.error && getErrorMessage(cancellation.error)}
+        onConfirm={() => selectedInvitation && cancellation.mutate(selectedInvitation.id, { onSuccess: closeDialog })}
+        onCancel={closeDialog}
+      />
     </>
   );
 }

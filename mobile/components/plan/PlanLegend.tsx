@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { DEVICE_STATUSES } from '@/components/devices/deviceAppearance';
 import { StatusSymbol } from '@/components/devices/DeviceSymbol';
-
-const STATUSES: DeviceStatus[] = ['running', 'stopped', 'fault', 'offline'];
 
 function LegendEntry({
   label,
@@ -30,7 +29,7 @@ export function PlanLegend({ devices }: { devices: Device[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <View aria-hidden className="shrink flex-row flex-wrap gap-x-3 gap-y-2">
-      {STATUSES.map((status) => (
+      {DEVICE_STATUSES.map((status) => (
         <LegendEntry key={status} status={status} label={t(`deviceStatuses.${status}`)} />
       ))}
       {devices.some((device) => device.maintenanceLock) && (

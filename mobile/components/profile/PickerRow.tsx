@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import { IconRow } from '@/components/common/IconRow';
-import type { Option } from '@/components/common/option';
+import { findOptionLabel, type Option } from '@/components/common/option';
 import { PickerDialog } from '@/components/common/PickerDialog';
 
 interface PickerRowProps<T extends string> {
@@ -20,10 +20,9 @@ export function PickerRow<T extends string>({
   ...rowProps
 }: PickerRowProps<T>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const selectedOption = options.find((option) => option.value === value);
   return (
     <>
-      <IconRow {...rowProps} value={selectedOption?.label} onPress={() => setIsOpen(true)} />
+      <IconRow {...rowProps} value={findOptionLabel(options, value) ?? undefined} onPress={() => setIsOpen(true)} />
       <PickerDialog
         visible={isOpen}
         title={rowProps.label}
