@@ -3,6 +3,7 @@ import { SECOND_MS } from '@fanstead/domain/time';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { changeAlarmMail, updateCompany } from '@/services/companyApi';
 import { useApi } from './useApi';
+import { useApiMutation } from './useApiMutation';
 import { useSession } from './useSession';
 
 const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
@@ -19,13 +20,9 @@ export function useMembershipPolling(): UseQueryResult<null> {
 }
 
 export function useUpdateCompany(): UseMutationResult<void, Error, CompanyRequest> {
-  const api = useApi();
   const { refreshMemberships } = useSession();
-  return useMutation({
-    mutationFn: (request) => updateCompany(api, request).then(refreshMemberships),
-    // The timezone defines the day of the dashboard's energy figure.
-    meta: { invalidates: ['dashboard'], showsErrorInline: true },
-  });
+  // The timezone defines the day of the dashboard's energy figure.
+  return useApiMutation(['dashboard'], (api, request) => updateCompany(api, request).then(refreshMemberships));
 }
 
 export function useChangeAlarmMail(): UseMutationResult<void, Error, boolean> {

@@ -3,7 +3,6 @@ import { HIGH_TEMP_THRESHOLD_C } from '@fanstead/domain/devices/reportedState';
 import { createAlarmThresholdsSchema } from '@fanstead/domain/schemas/alarm';
 import type { Barn, BarnUpdate, Species } from '@fanstead/domain/schemas/barn';
 import { convertFromCelsius, convertToCelsius } from '@fanstead/domain/units';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +16,7 @@ import { RecordState } from '@/components/common/RecordState';
 import { Screen } from '@/components/common/Screen';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useBarns } from '@/hooks/useBarns';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/types';
@@ -40,7 +40,7 @@ function ThiLevelTable({ species }: { species: Species }): ReactElement {
 
 function ThresholdForm({ barn }: { barn: Barn }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { tempUnit, tempUnitLabel, formatNumber, formatTemperature } = useFormatter();
   const saveMutation = useApiMutation(['barns'], (api, update: BarnUpdate) => updateBarn(api, barn.id, update));
   const defaultThi = formatNumber(getDefaultThiThreshold(barn.species), 1);
@@ -55,7 +55,7 @@ function ThresholdForm({ barn }: { barn: Barn }): ReactElement {
       thiThreshold,
       lowTempThresholdC: lowTemp === null ? null : convertToCelsius(lowTemp, tempUnit),
     }),
-    onSubmit: (update) => saveMutation.mutateAsync(update, { onSuccess: () => navigation.goBack() }),
+    onSubmit: (update) => saveMutation.mutateAsync(update, { onSuccess: closeScreen }),
   });
   return (
     <RecordForm form={form}>

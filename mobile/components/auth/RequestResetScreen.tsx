@@ -21,7 +21,7 @@ export function RequestResetScreen({ navigation, route }: ScreenProps<'RequestRe
     schema: resetRequestSchema,
     onSubmit: async ({ email }) => {
       await resetRequest.mutateAsync(email);
-      navigation.navigate('SetPassword', { email });
+      if (navigation.isFocused()) navigation.navigate('SetPassword', { email });
     },
   });
 

@@ -10,6 +10,7 @@ import { RecordFormScreen } from '@/components/common/RecordFormScreen';
 import { BarnIllustration } from '@/components/illustrations/BarnIllustration';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useBarns } from '@/hooks/useBarns';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/types';
 import { createBarn, deleteBarn, updateBarn } from '@/services/barnsApi';
@@ -40,6 +41,7 @@ function BarnLinks({ barn: { id: barnId, floors } }: { barn: Barn }): ReactEleme
 
 function BarnForm({ barn }: { barn?: Barn }): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const navigation = useNavigation();
   const saveMutation = useApiMutation(['barns'], (api, request: BarnRequest) =>
     barn ? updateBarn(api, barn.id, request) : createBarn(api, request),
@@ -47,7 +49,7 @@ function BarnForm({ barn }: { barn?: Barn }): ReactElement {
   const form = useSchemaForm({
     initialValues: { name: barn?.name ?? '', species: barn?.species ?? 'cattle' },
     schema: barnRequestSchema,
-    onSubmit: (request) => saveMutation.mutateAsync(request, { onSuccess: () => navigation.goBack() }),
+    onSubmit: (request) => saveMutation.mutateAsync(request, { onSuccess: closeScreen }),
   });
   return (
     <RecordForm

@@ -1,5 +1,4 @@
 import { floorRequestSchema, type Barn, type FloorRequest } from '@fanstead/domain/schemas/barn';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Deletion } from '@/components/common/DeleteButton';
@@ -8,6 +7,7 @@ import { RecordForm } from '@/components/common/RecordForm';
 import { RecordFormScreen } from '@/components/common/RecordFormScreen';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useBarns } from '@/hooks/useBarns';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/types';
 import { createFloor, deleteFloor, updateFloor } from '@/services/barnsApi';
@@ -15,7 +15,7 @@ import { formatFloorLabel } from './formatFloorLabel';
 
 function FloorForm({ barn, floorId }: { barn: Barn; floorId?: string }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const floor = barn.floors.find(({ id }) => id === floorId);
   const saveMutation = useApiMutation(['barns'], (api, request: FloorRequest) =>
     floorId ? updateFloor(api, floorId, request) : createFloor(api, barn.id, request),
@@ -23,7 +23,7 @@ function FloorForm({ barn, floorId }: { barn: Barn; floorId?: string }): ReactEl
   const form = useSchemaForm({
     initialValues: { label: floor?.label ?? '' },
     schema: floorRequestSchema,
-    onSubmit: (request) => saveMutation.mutateAsync(request, { onSuccess: () => navigation.goBack() }),
+    onSubmit: (request) => saveMutation.mutateAsync(request, { onSuccess: closeScreen }),
   });
   const deletion: Deletion | undefined = floor && {
     label: t('floors.delete'),
@@ -31,7 +31,7 @@ function FloorForm({ barn, floorId }: { barn: Barn; floorId?: string }): ReactEl
     message: t('floors.deleteMessage'),
     invalidates: ['barns', 'devices'],
     sendRequest: (api) => deleteFloor(api, floor.id),
-    onDeleted: () => navigation.goBack(),
+    onDeleted: closeScreen,
   };
   return (
     <RecordForm form={form} deletion={barn.floors.length > 1 ? deletion : undefined}>

@@ -6,13 +6,13 @@ import { FormPickerField, FormTextField } from '@/components/common/formFields';
 import { Notice } from '@/components/common/Notice';
 import { RecordForm } from '@/components/common/RecordForm';
 import { Screen } from '@/components/common/Screen';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useUpdateCompany } from '@/hooks/useCompany';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useServerTimeMs } from '@/hooks/useServerTimeMs';
 import { useActiveMembership } from '@/hooks/useSession';
 import { createDateFormatter } from '@/i18n/dates';
-import type { ScreenProps } from '@/navigation/types';
 import { createTimezoneOptions } from './timezoneOptions';
 
 // Only the server checks the timezone: an older phone's Intl does not know every name in the picker.
@@ -26,18 +26,16 @@ function LocalTimeNotice({ timezone }: { timezone: string }): ReactElement {
   );
 }
 
-export function CompanyFormScreen({ navigation }: ScreenProps<'CompanyForm'>): ReactElement {
+export function CompanyFormScreen(): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { companyName, timezone } = useActiveMembership();
   const timezoneOptions = useMemo(() => createTimezoneOptions(timezone), [timezone]);
   const companyUpdate = useUpdateCompany();
   const form = useSchemaForm({
     initialValues: { name: companyName, timezone },
     schema: companyFormSchema,
-    onSubmit: async (request) => {
-      await companyUpdate.mutateAsync(request);
-      navigation.goBack();
-    },
+    onSubmit: (request) => companyUpdate.mutateAsync(request, { onSuccess: closeScreen }),
   });
 
   return (

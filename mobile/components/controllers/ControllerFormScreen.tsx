@@ -6,6 +6,7 @@ import { FormTextField } from '@/components/common/formFields';
 import { RecordForm } from '@/components/common/RecordForm';
 import { RecordFormScreen } from '@/components/common/RecordFormScreen';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/types';
 import { deleteController, renameController } from '@/services/controllersApi';
@@ -13,6 +14,7 @@ import { useControllers } from './useControllers';
 
 function ControllerForm({ controller }: { controller: Controller }): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const navigation = useNavigation();
   const renameMutation = useApiMutation(['controllers'], (api, name: string) =>
     renameController(api, controller.id, name),
@@ -20,7 +22,7 @@ function ControllerForm({ controller }: { controller: Controller }): ReactElemen
   const form = useSchemaForm({
     initialValues: { name: controller.name },
     schema: controllerUpdateSchema,
-    onSubmit: ({ name }) => renameMutation.mutateAsync(name, { onSuccess: () => navigation.goBack() }),
+    onSubmit: ({ name }) => renameMutation.mutateAsync(name, { onSuccess: closeScreen }),
   });
   return (
     <RecordForm

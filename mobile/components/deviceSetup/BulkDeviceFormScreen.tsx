@@ -8,6 +8,7 @@ import { FormPickerField } from '@/components/common/formFields';
 import { RecordForm } from '@/components/common/RecordForm';
 import { Screen } from '@/components/common/Screen';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDevices } from '@/hooks/useDevices';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/types';
@@ -18,9 +19,10 @@ import { FanRatingFields } from './FanRatingFields';
 import { NamePreview } from './NamePreview';
 import { NamingFields } from './NamingFields';
 
-export function BulkDeviceFormScreen({ route, navigation }: ScreenProps<'BulkDeviceForm'>): ReactElement {
+export function BulkDeviceFormScreen({ route }: ScreenProps<'BulkDeviceForm'>): ReactElement {
   const { discoveredDevices } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { defaultBarnId } = useBarnOptions();
   const existingDevices = useDevices().data ?? [];
   const createMutation = useApiMutation(['devices', 'discovered-devices', 'barns'], createDevices);
@@ -44,7 +46,7 @@ export function BulkDeviceFormScreen({ route, navigation }: ScreenProps<'BulkDev
       t('deviceSetup.added', { deviceCount: discoveredDevices.length }),
       t('deviceSetup.addedDetail'),
     );
-    navigation.goBack();
+    closeScreen();
   }
 
   const form = useSchemaForm({

@@ -9,6 +9,7 @@ import { FormSegmentedControl, FormSwitchRow, FormTextField } from '@/components
 import { RecordForm } from '@/components/common/RecordForm';
 import { RecordFormScreen } from '@/components/common/RecordFormScreen';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDevices } from '@/hooks/useDevices';
 import { useFanGroups } from '@/hooks/useFanGroups';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -33,6 +34,7 @@ function useGroupLossWarning(device: Device | undefined): string {
 
 function DeviceForm({ device, barnId }: { device?: Device; barnId?: string }): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const navigation = useNavigation();
   const { defaultBarnId } = useBarnOptions();
   const groupLossWarning = useGroupLossWarning(device);
@@ -54,7 +56,7 @@ function DeviceForm({ device, barnId }: { device?: Device; barnId?: string }): R
       const { speedControl, ratedPowerW, maxRpm, ...commonValues } = values;
       return values.type === 'fan' ? values : commonValues;
     },
-    onSubmit: (request) => saveMutation.mutateAsync(request, { onSuccess: () => navigation.goBack() }),
+    onSubmit: (request) => saveMutation.mutateAsync(request, { onSuccess: closeScreen }),
   });
   const isMoved = device !== undefined && form.values.barnId !== device.barnId;
 

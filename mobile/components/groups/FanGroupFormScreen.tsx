@@ -13,6 +13,7 @@ import { FormMultiPickerField, FormTextField } from '@/components/common/formFie
 import { RecordForm } from '@/components/common/RecordForm';
 import { RecordFormScreen } from '@/components/common/RecordFormScreen';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDevices } from '@/hooks/useDevices';
 import { useFanGroups } from '@/hooks/useFanGroups';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -21,6 +22,7 @@ import { createGroup, deleteGroup, updateGroup } from '@/services/groupsApi';
 
 function FanGroupForm({ group }: { group?: FanGroup }): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const navigation = useNavigation();
   const { defaultBarnId } = useBarnOptions();
   const fans = useDevices().data?.filter(({ type }) => type === 'fan') ?? [];
@@ -35,7 +37,7 @@ function FanGroupForm({ group }: { group?: FanGroup }): ReactElement {
       ...values,
       fanIds: values.fanIds.filter((fanId) => fans.some(({ id, barnId }) => id === fanId && barnId === values.barnId)),
     }),
-    onSubmit: (request) => saveMutation.mutateAsync(request, { onSuccess: () => navigation.goBack() }),
+    onSubmit: (request) => saveMutation.mutateAsync(request, { onSuccess: closeScreen }),
   });
   const barnFans = fans.filter(({ barnId }) => barnId === form.values.barnId);
 

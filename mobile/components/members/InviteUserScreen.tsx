@@ -6,16 +6,17 @@ import { FormPickerField } from '@/components/common/formFields';
 import { RecordForm } from '@/components/common/RecordForm';
 import { Screen } from '@/components/common/Screen';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { LANGUAGE_OPTIONS } from '@/i18n/languages';
-import type { ScreenProps } from '@/navigation/types';
 import { inviteUser } from '@/services/companyApi';
 import { showToast } from '@/services/toast';
 import { RoleField } from './RoleField';
 
-export function InviteUserScreen({ navigation }: ScreenProps<'InviteUser'>): ReactElement {
+export function InviteUserScreen(): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const invitation = useApiMutation(['invitations'], inviteUser);
   const form = useSchemaForm({
     initialValues: { email: '', role: 'operator', language: useLanguage() },
@@ -23,7 +24,7 @@ export function InviteUserScreen({ navigation }: ScreenProps<'InviteUser'>): Rea
     onSubmit: async (request) => {
       await invitation.mutateAsync(request);
       showToast('success', t('members.invitationSent'), request.email);
-      navigation.goBack();
+      closeScreen();
     },
   });
 

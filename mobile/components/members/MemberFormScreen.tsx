@@ -24,7 +24,7 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
     schema: roleChangeSchema,
     onSubmit: async ({ role }) => {
       await roleChange.mutateAsync({ userId, role });
-      navigation.popTo(isOwnMembership && role !== 'admin' ? 'Profile' : 'Members');
+      if (navigation.isFocused()) navigation.popTo(isOwnMembership && role !== 'admin' ? 'Profile' : 'Members');
     },
   });
 

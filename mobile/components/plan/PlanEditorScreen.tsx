@@ -11,6 +11,7 @@ import { Notice } from '@/components/common/Notice';
 import { RecordState } from '@/components/common/RecordState';
 import { Screen } from '@/components/common/Screen';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useCanManage } from '@/hooks/usePermission';
 import type { ScreenProps } from '@/navigation/types';
@@ -74,9 +75,10 @@ function EditablePlan({ floor, editor }: { floor: Floor; editor: PlanEditor }): 
   );
 }
 
-export function PlanEditorScreen({ route, navigation }: ScreenProps<'PlanEditor'>): ReactElement {
+export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactElement {
   const { barnId, floorId } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const getErrorMessage = useErrorMessage();
   const canManage = useCanManage();
   const { barnsQuery, barn, floor } = usePlanScreen(route.params);
@@ -86,8 +88,8 @@ export function PlanEditorScreen({ route, navigation }: ScreenProps<'PlanEditor'
   const isSaving = saveMutation.isPending || saveMutation.isSuccess;
 
   function saveAndClose(): void {
-    if (hasChanges) saveMutation.mutate(undefined, { onSuccess: () => navigation.goBack() });
-    else navigation.goBack();
+    if (hasChanges) saveMutation.mutate(undefined, { onSuccess: closeScreen });
+    else closeScreen();
   }
 
   return (

@@ -5,22 +5,20 @@ import { DisplayNameField } from '@/components/auth/accountFields';
 import { Notice } from '@/components/common/Notice';
 import { RecordForm } from '@/components/common/RecordForm';
 import { Screen } from '@/components/common/Screen';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useUser } from '@/hooks/useSession';
 import { useUpdateProfile } from '@/hooks/useUpdateProfile';
-import type { ScreenProps } from '@/navigation/types';
 
-export function ChangeNameScreen({ navigation }: ScreenProps<'ChangeName'>): ReactElement {
+export function ChangeNameScreen(): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { displayName } = useUser();
   const profileUpdate = useUpdateProfile({ showsErrorInline: true });
   const form = useSchemaForm({
     initialValues: { displayName },
     schema: profileChangesSchema,
-    onSubmit: async (changes) => {
-      await profileUpdate.mutateAsync(changes);
-      navigation.goBack();
-    },
+    onSubmit: (changes) => profileUpdate.mutateAsync(changes, { onSuccess: closeScreen }),
   });
 
   return (

@@ -9,6 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { RecordForm } from '@/components/common/RecordForm';
 import { Screen } from '@/components/common/Screen';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useUser } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/types';
@@ -17,6 +18,7 @@ import { showToast } from '@/services/toast';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { email } = useUser();
   const passwordChange = useApiMutation([], changePassword);
   const [newPasswordInput, nextFieldProps] = useNextField();
@@ -26,7 +28,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     onSubmit: async (request) => {
       await passwordChange.mutateAsync(request);
       showToast('success', t('password.changed'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

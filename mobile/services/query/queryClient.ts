@@ -14,8 +14,8 @@ declare module '@tanstack/react-query' {
     mutationMeta: {
       /** These queries are refetched before the mutation resolves. */
       invalidates?: QueryName[];
-      /** The screen shows the error itself, so no toast appears. */
-      showsErrorInline?: boolean;
+      /** Returns true if the screen shows the error itself, so that no toast appears. */
+      showsErrorInline?: () => boolean;
     };
   }
 }
@@ -45,7 +45,7 @@ export function createQueryClient({ i18n, session }: AppServices): QueryClient {
         Promise.all((meta?.invalidates ?? []).map((name) => reloadQueries(queryClient, [name]))),
       onError: (error, _variables, _context, { meta }) => {
         refreshRoleIfRefused(error);
-        if (meta?.showsErrorInline || hasErrorCode(error, 'canceled')) return;
+        if (meta?.showsErrorInline?.() || hasErrorCode(error, 'canceled')) return;
         showToast('error', translateError(i18n.t, error));
       },
     }),

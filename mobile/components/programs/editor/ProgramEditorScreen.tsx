@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/common/QueryState';
 import { RecordFormScreen } from '@/components/common/RecordFormScreen';
 import { useBarns } from '@/hooks/useBarns';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDevices } from '@/hooks/useDevices';
 import { useFanGroups } from '@/hooks/useFanGroups';
 import type { ScreenProps } from '@/navigation/types';
@@ -15,6 +16,7 @@ import { ProgramEditor } from './ProgramEditor';
 export function ProgramEditorScreen({ route, navigation }: ScreenProps<'ProgramEditor'>): ReactElement {
   const { programId, templateName = 'empty' } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const devicesQuery = useDevices();
   const barnsQuery = useBarns();
   const groupsQuery = useFanGroups();
@@ -24,7 +26,7 @@ export function ProgramEditorScreen({ route, navigation }: ScreenProps<'ProgramE
   const template = { ...PROGRAM_TEMPLATES[templateName], name };
 
   function showSavedProgram({ id }: Program): void {
-    if (programId) navigation.goBack();
+    if (programId) closeScreen();
     else navigation.replace('ProgramDetail', { programId: id });
   }
 

@@ -1,10 +1,10 @@
 import type { Program } from '@fanstead/domain/schemas/program';
 import type { ProgramTestResult, TemperatureOutcome } from '@fanstead/domain/schemas/programTest';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { SectionLabel } from '@/components/common/SectionLabel';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDevices } from '@/hooks/useDevices';
 import { useFormatter } from '@/hooks/useFormatter';
 import { ActivateButton } from '../ActivateButton';
@@ -37,7 +37,7 @@ function LockedDevicesNotice({ deviceIds }: { deviceIds: string[] }): ReactEleme
 /** Everything of a test's result that precedes its commands. */
 export function TestResultSummary({ program, result }: { program: Program; result: ProgramTestResult }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { describeTestErrors } = useProgramErrors();
   if (!result.passed)
     return <Notice tone="danger" title={t('programTest.failed')} message={describeTestErrors(result.errors)} />;
@@ -47,7 +47,7 @@ export function TestResultSummary({ program, result }: { program: Program; resul
       {result.temperature && <TemperatureSummary outcome={result.temperature} />}
       {result.history && <HistorySummary history={result.history} hasSprinkler={program.sprinkler !== null} />}
       <LockedDevicesNotice deviceIds={result.lockedDeviceIds} />
-      {program.state !== 'active' && <ActivateButton program={program} onActivated={navigation.goBack} />}
+      {program.state !== 'active' && <ActivateButton program={program} onActivated={closeScreen} />}
       {result.commands.length > 0 && <SectionLabel label={t('programTest.commands')} />}
     </>
   );
