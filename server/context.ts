@@ -4,7 +4,7 @@ import type { Config } from './config';
 import type { Database } from './database/connection';
 import type { DatabaseLock } from './database/databaseLock';
 import type { Dispatcher } from './features/commands/dispatcher';
-import type { DeviceCache } from './features/telemetry/deviceCache';
+import type { DeviceCache } from './features/devices/deviceCache';
 import type { MailOutbox } from './mail/outbox';
 import type { ControllerConnections } from './mqtt/controllerConnections';
 import type { Realtime } from './realtime/realtime';

@@ -7,7 +7,7 @@ import { createDispatcher } from './features/commands/dispatcher';
 import { registerHealthRoutes } from './features/health/routes';
 import { createFeatureJobs } from './features/jobs';
 import { registerFeatureRoutes } from './features/routes';
-import { createDeviceCache } from './features/telemetry/deviceCache';
+import { createDeviceCache } from './features/devices/deviceCache';
 import { createIngest } from './features/telemetry/ingest';
 import { createHttpServer } from './http/httpServer';
 import { createMailOutbox } from './mail/outbox';
@@ -32,13 +32,17 @@ async function createContext(dependencies: ServerDependencies): Promise<ServerCo
   const { config, database, clock, logger } = dependencies;
   const gracePeriod = createGracePeriod(clock);
   const realtime = createRealtime(dependencies);
+  const deviceCache = createDeviceCache(database);
   const databaseLock = await acquireDatabaseLock(config.DATABASE_URL, logger, {
     // An app with an open socket would otherwise keep showing its last values as live.
     onLost: realtime.closeConnections,
-    onReacquired: gracePeriod.restart,
+    onReacquired() {
+      // The database may have been restored, or used by another server, in the meantime.
+      deviceCache.invalidateAll();
+      gracePeriod.restart();
+    },
   });
   const mailOutbox = createMailOutbox(dependencies);
-  const deviceCache = createDeviceCache(database);
   const controllerConnections = createControllerConnections({ clock, logger, realtime });
   const services = {
     ...dependencies,

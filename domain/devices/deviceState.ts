@@ -4,6 +4,7 @@ import type { DeviceSnapshot } from './deviceSnapshot';
 import { estimatePowerW, estimateRpm } from './estimates';
 import { deriveFault } from './faults';
 import { getFreshness } from './freshness';
+import type { ReportedState } from './reportedState';
 
 export function isOnline({ reported }: Pick<DeviceSnapshot, 'reported'>, nowMs: number): boolean {
   return reported !== null && getFreshness(reported.updatedAtMs, nowMs) !== 'offline';
@@ -20,11 +21,10 @@ export function getReportedSpeedPct(device: Pick<DeviceSnapshot, 'type' | 'speed
   return device.speedControl ? device.reported.runSpeedPct : 100;
 }
 
-export function deriveDeviceState(device: DeviceSnapshot, nowMs: number): DeviceState | null {
-  const { reported } = device;
-  if (reported === null) return null;
-  const online = isOnline(device, nowMs);
-  const speedPct = getReportedSpeedPct(device);
+/** Returns the API state that `device` has with `reported`, including estimates and derived faults. */
+export function convertReportedState(device: DeviceSnapshot, reported: ReportedState, nowMs: number): DeviceState {
+  const online = isOnline({ reported }, nowMs);
+  const speedPct = getReportedSpeedPct({ type: device.type, speedControl: device.speedControl, reported });
   const rpm = reported.rpm?.value ?? estimateRpm(device.maxRpm, speedPct);
   const powerW = reported.powerW?.value ?? estimatePowerW(device.ratedPowerW, speedPct);
   return {
@@ -42,6 +42,10 @@ export function deriveDeviceState(device: DeviceSnapshot, nowMs: number): Device
     fault: reported.fault ?? deriveFault(device, reported, online ? nowMs : reported.updatedAtMs),
     updatedAt: formatTimestamp(reported.updatedAtMs),
   };
+}
+
+export function deriveDeviceState(device: DeviceSnapshot, nowMs: number): DeviceState | null {
+  return device.reported && convertReportedState(device, device.reported, nowMs);
 }
 
 /** Converts a snapshot to the API record. */

@@ -23,7 +23,11 @@ function isStalled(reported: ReportedState, nowMs: number): boolean {
  * Returns the time since which an open valve should be closed, or null for a closed valve or another device.
  * A valve that opened without a command has no run time, so it is due when it opens.
  */
-export function getValveDeadlineMs({ type, reported, valveCloseAt }: DeviceSnapshot): number | null {
+export function getValveDeadlineMs({
+  type,
+  reported,
+  valveCloseAt,
+}: Pick<DeviceSnapshot, 'type' | 'reported' | 'valveCloseAt'>): number | null {
   if (type !== 'sprinkler' || reported?.on !== true) return null;
   const openedAtMs = reported.switchedAtMs ?? reported.onlineSinceMs;
   return Math.max(openedAtMs, valveCloseAt === null ? 0 : Date.parse(valveCloseAt));
@@ -36,7 +40,7 @@ export function getValveDeadlineMs({ type, reported, valveCloseAt }: DeviceSnaps
 export function deriveFault(device: DeviceSnapshot, reported: ReportedState, nowMs: number): DerivedFault | null {
   if (device.type === 'sensor') return hasInvalidReading(reported, nowMs) ? 'invalidReading' : null;
   if (device.type === 'fan' && isStalled(reported, nowMs)) return 'stalled';
-  const valveDeadlineMs = getValveDeadlineMs(device);
+  const valveDeadlineMs = getValveDeadlineMs({ type: device.type, valveCloseAt: device.valveCloseAt, reported });
   if (valveDeadlineMs !== null && nowMs - valveDeadlineMs >= VALVE_CLOSE_DELAY_MS) return 'valveCloseTimeout';
   return device.programFailureCount >= NOT_RESPONDING_FAILURE_COUNT ? 'notResponding' : null;
 }

@@ -1,47 +1,67 @@
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
-
-const BATCH_WINDOW_MS = 5;
-const MAX_BATCH_SIZE = 1_000;
-const MAX_WAITING_BATCH_COUNT = 50;
+const BATCH_WINDOW_MS = 10;
+// Small enough that the server decodes the next batch while PostgreSQL writes this one.
+const MAX_BATCH_SIZE = 125;
+const MAX_WAITING_BATCH_COUNT = 400;
 
 interface Batch<Item, Result> {
   items: Item[];
   result: Promise<Result>;
+  endWindow(): void;
 }
 
 interface BatchQueue<Item, Result> {
-  /** Resolves with the result of the batch that takes the items. Rejects when it fails or the queue is full. */
-  addItems(items: Item[]): Promise<Result>;
+  /**
+   * Resolves with the result of the batch that takes the items. Rejects when it fails or the queue is full.
+   * `isUrgent` ends the batch's window at once.
+   */
+  addItems(items: Item[], isUrgent?: boolean): Promise<Result>;
   waitUntilIdle(): Promise<unknown>;
 }
 
-/** Processes items in order, one batch at a time. A batch takes items for 5 ms, or until the previous one ends. */
+/**
+ * Runs `executeBatch` on one batch at a time, in order. A batch takes items until it is full, or until its 10 ms
+ * window and the previous batch have ended. `completeBatch` runs while the database already works on the next one.
+ */
 export function createBatchQueue<Item, Result>(
-  processBatch: (items: Item[]) => Promise<Result>,
+  executeBatch: (items: Item[]) => Promise<Result>,
+  completeBatch?: (result: Result) => void,
 ): BatchQueue<Item, Result> {
   const waitingBatches: Batch<Item, Result>[] = [];
+  let lastExecution: Promise<unknown> = Promise.resolve();
   let lastCompletion: Promise<unknown> = Promise.resolve();
 
   function openBatch(): Batch<Item, Result> {
     const items: Item[] = [];
-    const result = Promise.all([lastCompletion, waitForTimeout(BATCH_WINDOW_MS)]).then(() => {
+    let endWindow!: () => void;
+    const windowEnd = new Promise<void>((resolve) => (endWindow = resolve));
+    const timer = setTimeout(endWindow, BATCH_WINDOW_MS);
+    const execution = Promise.all([lastExecution, windowEnd]).then(() => {
+      clearTimeout(timer);
       waitingBatches.shift();
-      return processBatch(items);
+      return executeBatch(items);
     });
-    lastCompletion = result.catch(() => {}); // The callers of addItems receive the error.
-    const batch = { items, result };
+    const completion = execution.then(async (result) => {
+      await new Promise(setImmediate);
+      completeBatch?.(result);
+      return result;
+    });
+    // The callers of addItems receive the errors.
+    lastExecution = Promise.allSettled([execution]);
+    lastCompletion = Promise.allSettled([completion]);
+    const batch = { items, result: completion, endWindow };
     waitingBatches.push(batch);
     return batch;
   }
 
   return {
-    addItems(items) {
+    addItems(items, isUrgent = false) {
       if (waitingBatches.length > MAX_WAITING_BATCH_COUNT) {
         return Promise.reject(new Error(`more than ${MAX_WAITING_BATCH_COUNT} batches wait for the database`));
       }
       const newestBatch = waitingBatches.at(-1);
       const batch = newestBatch && newestBatch.items.length < MAX_BATCH_SIZE ? newestBatch : openBatch();
       batch.items.push(...items);
+      if (isUrgent || batch.items.length >= MAX_BATCH_SIZE) batch.endWindow();
       return batch.result;
     },
     waitUntilIdle: () => lastCompletion,

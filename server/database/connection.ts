@@ -2,6 +2,7 @@ import { userInfo } from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { PreparingClient } from './preparedStatements';
 import type { Tables } from './tables';
 
 const POOL_SIZE = 10;
@@ -25,6 +26,7 @@ function createTypeParsers(): pg.CustomTypesConfig {
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
+    Client: PreparingClient,
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -44,6 +44,12 @@ function limitSendQueue({ conn: connection }: ClientSocket): void {
   });
 }
 
+/** Engine.IO writes each event separately. Corking its TCP socket sends a batch of events in one system call. */
+function coalesceWrites({ conn: connection, request: { socket: tcpSocket } }: ClientSocket): void {
+  connection.on('flush', () => tcpSocket.cork());
+  connection.on('drain', () => tcpSocket.uncork());
+}
+
 function handleSubscriptions(socket: ClientSocket): void {
   let stateRoom = formatStateRoom(socket.data.companyId, null);
   void socket.join(stateRoom);
@@ -68,6 +74,7 @@ export function initializeSocket({ clock }: ServerDependencies, socket: ClientSo
   ]);
   handleSubscriptions(socket);
   limitSendQueue(socket);
+  coalesceWrites(socket);
   const cancelExpiry = clock.setTimer(() => void socket.disconnect(true), caller.tokenExpiresAtMs - clock.getTimeMs());
   socket.on('disconnect', cancelExpiry);
 }

@@ -1,5 +1,6 @@
 import type { Role } from '@fanstead/domain/schemas/common';
 import type { Database } from '../../database/connection';
+import { PREPARED } from '../../database/preparedStatements';
 
 interface SessionUser {
   id: string;
@@ -21,5 +22,6 @@ export function findSessionUser(
     )
     .select(['users.id', 'users.displayName', 'memberships.role'])
     .where('sessions.id', '=', sessionId)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }

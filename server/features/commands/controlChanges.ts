@@ -1,13 +1,12 @@
-import { indexById } from '@fanstead/domain/collections';
 import type { CommandTransition } from '@fanstead/domain/commands/commandLifecycle';
+import { extractDeviceControl } from '@fanstead/domain/devices/deviceSnapshot';
 import type { DeviceSnapshot } from '@fanstead/domain/devices/deviceSnapshot';
 import { deriveDevice } from '@fanstead/domain/devices/deviceState';
 import type { Command } from '@fanstead/domain/schemas/command';
 import type { ServerContext } from '../../context';
-import { findDeviceSnapshots } from '../devices/snapshotRepository';
 import { saveCommandsAndControls } from './repository';
 
-/** A unit of work: changes to freshly loaded devices and their commands, stored and announced together. */
+/** A unit of work: changes to a company's devices and their commands, stored and announced together. */
 export interface ControlChanges {
   /** Returns the device with the changes so far, or undefined if it does not exist in the company. */
   findDevice(deviceId: string): DeviceSnapshot | undefined;
@@ -24,10 +23,9 @@ function hasVisibleChange(before: DeviceSnapshot | undefined, after: DeviceSnaps
 export async function beginControlChanges(
   context: Pick<ServerContext, 'database' | 'clock' | 'realtime' | 'deviceCache'>,
   companyId: string,
-  deviceIds: string[],
 ): Promise<ControlChanges> {
   const { database, clock, realtime, deviceCache } = context;
-  const storedDevices = indexById(await findDeviceSnapshots(database, companyId, { ids: deviceIds }));
+  const { byId: storedDevices } = await deviceCache.getCompany(companyId);
   const changedDevices = new Map<string, DeviceSnapshot>();
   const changedCommands = new Map<string, Command>();
 
@@ -45,11 +43,18 @@ export async function beginControlChanges(
       if (changedDevices.size === 0) return;
       const devices = [...changedDevices.values()];
       const commands = [...changedCommands.values()];
-      await saveCommandsAndControls(database, companyId, commands, devices);
-      deviceCache.invalidateDevices([...changedDevices.keys()]);
+      const announcedDevices = devices.filter((device) => hasVisibleChange(storedDevices.get(device.id), device));
+      const controls = devices.map((device) => ({ id: device.id, control: extractDeviceControl(device) }));
+      await saveCommandsAndControls(database, companyId, commands, controls).catch((error) => {
+        deviceCache.invalidateCompany(companyId);
+        throw error;
+      });
+      await deviceCache.updateDevices(
+        companyId,
+        controls.map(({ id, control }) => ({ id, ...control })),
+      );
       for (const command of commands) realtime.publishEvent(companyId, 'command', command);
-      for (const device of devices) {
-        if (!hasVisibleChange(storedDevices.get(device.id), device)) continue;
+      for (const device of announcedDevices) {
         realtime.publishEvent(companyId, 'device', deriveDevice(device, clock.getTimeMs()));
       }
     },

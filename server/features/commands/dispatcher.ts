@@ -28,7 +28,7 @@ export interface CommandOrder extends CommandInput {
 
 /**
  * The only writer of commands and of the control fields of devices. It changes one company at a time,
- * on freshly loaded devices, so that no decision made on older data can start a locked device.
+ * on the current devices, so that no decision made on older data can start a locked device.
  * Never await it inside a database transaction.
  */
 export interface Dispatcher {
@@ -70,14 +70,13 @@ export function createDispatcher(context: Omit<ServerContext, 'dispatcher'>): Di
     }, timeMs - clock.getTimeMs());
   }
 
-  /** Loads the devices, lets `edit` change them, commits, and dispatches the new commands that `edit` returns. */
+  /** Lets `edit` change the company's devices, commits, and dispatches the new commands that `edit` returns. */
   function changeDevices(
     companyId: string,
-    deviceIds: string[],
     edit: (changes: ControlChanges) => Command[],
   ): Promise<{ changes: ControlChanges; commands: Command[] }> {
     return queue.runTask(companyId, async () => {
-      const changes = await beginControlChanges(context, companyId, deviceIds);
+      const changes = await beginControlChanges(context, companyId);
       const commands = edit(changes);
       await changes.commit();
       dispatchCommands(companyId, changes, commands);
@@ -122,14 +121,13 @@ export function createDispatcher(context: Omit<ServerContext, 'dispatcher'>): Di
   }
 
   function publishWaitingCommands(companyId: string, commands: Command[]): Promise<void> {
-    const deviceIds = commands.map(({ deviceId }) => deviceId);
     return queue.runTask(companyId, async () => {
-      publishCommands(await beginControlChanges(context, companyId, deviceIds), commands);
+      publishCommands(await beginControlChanges(context, companyId), commands);
     });
   }
 
   async function expireCommands(companyId: string, deviceIds: string[], deadlineMs: number): Promise<void> {
-    await changeDevices(companyId, deviceIds, (changes) => {
+    await changeDevices(companyId, (changes) => {
       for (const device of deviceIds.map(changes.findDevice)) {
         if (device) changes.addTransition(expireCommand(device, deadlineMs));
       }
@@ -150,8 +148,7 @@ export function createDispatcher(context: Omit<ServerContext, 'dispatcher'>): Di
   return {
     async issueCommands(companyId, orders) {
       if (orders.length === 0) return [];
-      const deviceIds = orders.map(({ deviceId }) => deviceId);
-      const { commands } = await changeDevices(companyId, deviceIds, (changes) =>
+      const { commands } = await changeDevices(companyId, (changes) =>
         orders.flatMap((order) => {
           const device = changes.findDevice(order.deviceId);
           return device && order.precondition?.(device) !== false ? [addCommand(changes, device, order)] : [];
@@ -160,7 +157,7 @@ export function createDispatcher(context: Omit<ServerContext, 'dispatcher'>): Di
       return commands;
     },
     async updateControl(companyId, deviceId, control, input) {
-      const result = await changeDevices(companyId, [deviceId], (changes) => {
+      const result = await changeDevices(companyId, (changes) => {
         const device = { ...requireRecord(changes.findDevice(deviceId), 'device', deviceId), ...control };
         changes.updateDevice(device);
         return input ? [addCommand(changes, device, input)] : [];
@@ -171,8 +168,7 @@ export function createDispatcher(context: Omit<ServerContext, 'dispatcher'>): Di
     handleStateChanges(stateChanges) {
       const groups = groupByKey(stateChanges.filter(affectsCommands), ({ device }) => device.companyId);
       for (const [companyId, group] of groups) {
-        const deviceIds = group.map(({ device }) => device.id);
-        changeDevices(companyId, deviceIds, (changes) =>
+        changeDevices(companyId, (changes) =>
           group.flatMap((stateChange) => applyStateChange(changes, stateChange)),
         ).catch(logFailure);
       }

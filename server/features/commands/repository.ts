@@ -1,10 +1,10 @@
-import { extractDeviceControl } from '@fanstead/domain/devices/deviceSnapshot';
-import type { DeviceSnapshot } from '@fanstead/domain/devices/deviceSnapshot';
+import type { DeviceControl } from '@fanstead/domain/devices/deviceSnapshot';
 import { commandSchema } from '@fanstead/domain/schemas/command';
 import type { Command } from '@fanstead/domain/schemas/command';
 import type { PageQuery } from '@fanstead/domain/schemas/common';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { PREPARED } from '../../database/preparedStatements';
 
 const COMMAND_COLUMNS = commandSchema.keyof().options;
 
@@ -22,9 +22,8 @@ export async function saveCommandsAndControls(
   database: Database,
   companyId: string,
   commands: Command[],
-  devices: DeviceSnapshot[],
+  controls: { id: string; control: DeviceControl }[],
 ): Promise<void> {
-  const controls = devices.map((device) => ({ id: device.id, control: extractDeviceControl(device) }));
   await sql`
     WITH saved_commands AS (
       INSERT INTO commands (
@@ -42,6 +41,7 @@ export async function saveCommandsAndControls(
     SELECT ${companyId}, * FROM json_to_recordset(${JSON.stringify(controls)}) AS device (id uuid, control json)
     WHERE EXISTS (SELECT FROM devices WHERE devices.id = device.id FOR KEY SHARE)
     ON CONFLICT (device_id) DO UPDATE SET control = excluded.control
+    ${PREPARED}
   `.execute(database);
 }
 

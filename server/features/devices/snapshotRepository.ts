@@ -28,12 +28,26 @@ export async function findAllDeviceSnapshots(database: Database, filter: DeviceF
   if (filter.type) query = query.where('devices.type', '=', filter.type);
 
   const rows = await query.execute();
-  // On Node.js 20, adding these fields after a spread of `device` takes ten times as long as Object.assign.
-  return rows.map(({ control, programId, programName, ...device }) =>
-    Object.assign(device, extractDeviceControl(control ?? {}), {
-      activeProgram: programId === null || programName === null ? null : { id: programId, name: programName },
-    }),
-  );
+  // A literal gives every snapshot one fixed shape. Built from a spread of `row`, each later copy is ten times slower.
+  return rows.map((row) => ({
+    id: row.id,
+    companyId: row.companyId,
+    barnId: row.barnId,
+    floorId: row.floorId,
+    controllerId: row.controllerId,
+    type: row.type,
+    name: row.name,
+    hardwareId: row.hardwareId,
+    posX: row.posX,
+    posY: row.posY,
+    ratedPowerW: row.ratedPowerW,
+    maxRpm: row.maxRpm,
+    speedControl: row.speedControl,
+    createdAt: row.createdAt,
+    reported: row.reported,
+    activeProgram: row.programId && row.programName ? { id: row.programId, name: row.programName } : null,
+    ...extractDeviceControl(row.control ?? {}),
+  }));
 }
 
 export function findDeviceSnapshots(

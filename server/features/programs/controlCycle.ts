@@ -9,7 +9,6 @@ import { calculateProgramInput } from '@fanstead/domain/programs/programInput';
 import { getProgramDevices, resolveReferences } from '@fanstead/domain/programs/programReferences';
 import type { ServerContext } from '../../context';
 import type { CommandOrder } from '../commands/dispatcher';
-import { findAllDeviceSnapshots } from '../devices/snapshotRepository';
 import { findActivePrograms, saveDecisions } from './repository';
 import type { ActiveProgram } from './repository';
 
@@ -34,12 +33,12 @@ function createDeviceResolver(devices: DeviceSnapshot[]): (program: ActiveProgra
 }
 
 async function decidePrograms(
-  { database, clock, gracePeriod }: ServerContext,
+  { deviceCache, clock, gracePeriod }: ServerContext,
   programs: ActiveProgram[],
   reportFailure: ReportFailure,
 ): Promise<DecidedProgram[]> {
   const companyIds = [...new Set(programs.map(({ companyId }) => companyId))];
-  const resolveDevices = createDeviceResolver(await findAllDeviceSnapshots(database, { companyIds }));
+  const resolveDevices = createDeviceResolver(await deviceCache.copyDevices(companyIds));
   const nowMs = clock.getTimeMs();
   return programs.flatMap((program) => {
     try {

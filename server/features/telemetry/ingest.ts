@@ -1,4 +1,5 @@
-import { deriveDeviceState } from '@fanstead/domain/devices/deviceState';
+import { groupByKey } from '@fanstead/domain/collections';
+import { convertReportedState } from '@fanstead/domain/devices/deviceState';
 import { sanitizeReport } from '@fanstead/domain/devices/sanitizeReport';
 import { DAY_MS } from '@fanstead/domain/time';
 import type { ServerContext } from '../../context';
@@ -8,40 +9,48 @@ import type { ControllerIdentity, DeviceReport } from '../../mqtt/drivers/driver
 import { saveDiscoveries } from './discoveryRepository';
 import { createPartitionCache } from './partitionCache';
 import { claimDevices, saveTelemetry } from './repository';
-import { applyReports } from './telemetryBatch';
+import { createTelemetryBatch } from './telemetryBatch';
 import type { ReceivedReport, TelemetryBatch } from './telemetryBatch';
 
 const MAX_ATTEMPT_COUNT = 3;
 
 export interface Ingest {
   /** Resolves after the commit of the reports. Rejects when they could not be stored. */
-  submitReports(controller: ControllerIdentity, reports: DeviceReport[]): Promise<void>;
+  submitReports(controller: ControllerIdentity, reports: DeviceReport[]): Promise<unknown>;
   waitUntilIdle(): Promise<unknown>;
 }
 
 export function createIngest(context: ServerContext): Ingest {
   const { config, database, clock, logger, deviceCache, realtime } = context;
   const partitionCache = createPartitionCache(database);
-  const queue = createBatchQueue(processReports);
+  const queue = createBatchQueue(storeReports, announceStateChanges);
   let lastReceivedAtMs = 0;
   let offsetUs = 0;
 
-  async function saveBatch(batch: TelemetryBatch): Promise<void> {
-    await partitionCache.ensurePartitions(batch.readings.map(({ timeUs }) => timeUs / 1_000));
-    for (const companyId of await claimDevices(database, batch.claimedDevices))
-      deviceCache.invalidateCompany(companyId);
-    for (const companyId of await saveDiscoveries(database, batch.discoveries)) {
+  async function saveBatch({
+    readings,
+    statesByDeviceId,
+    claimsByDeviceId,
+    discoveries,
+  }: TelemetryBatch): Promise<void> {
+    const states = [...statesByDeviceId.values()];
+    await partitionCache.ensurePartitions(readings.map(({ timeUs }) => timeUs / 1_000));
+    const claimedDevices = await claimDevices(database, claimsByDeviceId);
+    for (const companyId of await saveDiscoveries(database, discoveries)) {
       realtime.publishRecordsChanged(companyId, ['discovered-devices']);
     }
-    await saveTelemetry(database, batch.readings, [...new Set(batch.stateChanges.map(({ device }) => device))]);
+    await saveTelemetry(database, readings, states);
+    for (const [companyId, updates] of groupByKey([...claimedDevices, ...states], (update) => update.companyId)) {
+      await deviceCache.updateDevices(companyId, updates);
+    }
   }
 
   async function storeReports(reports: ReceivedReport[], attemptNumber = 1): Promise<TelemetryBatch> {
-    const companyIds = new Set(reports.map(({ controller }) => controller.companyId));
+    const companyIds = [...new Set(reports.map(({ controller }) => controller.companyId))];
     try {
       if (!context.databaseLock.isHeld()) throw new Error('the database lock is not held');
-      await deviceCache.loadCompanies(companyIds);
-      const batch = applyReports(deviceCache, reports, config.READING_RETENTION_DAYS * DAY_MS);
+      const devicesByCompanyId = await deviceCache.getCompanies(companyIds);
+      const batch = createTelemetryBatch(devicesByCompanyId, reports, config.READING_RETENTION_DAYS * DAY_MS);
       await saveBatch(batch);
       return batch;
     } catch (error) {
@@ -55,11 +64,9 @@ export function createIngest(context: ServerContext): Ingest {
     }
   }
 
-  async function processReports(reports: ReceivedReport[]): Promise<void> {
-    const { stateChanges } = await storeReports(reports);
+  function announceStateChanges({ stateChanges }: TelemetryBatch): void {
     for (const { device, current, receivedAtMs } of stateChanges) {
-      const state = deriveDeviceState({ ...device, reported: current }, receivedAtMs);
-      if (state) realtime.publishDeviceState(device.companyId, device.barnId, state);
+      realtime.publishDeviceState(device.companyId, device.barnId, convertReportedState(device, current, receivedAtMs));
     }
     context.dispatcher.handleStateChanges(stateChanges);
   }
@@ -73,8 +80,11 @@ export function createIngest(context: ServerContext): Ingest {
   }
 
   return {
-    submitReports: (controller, reports) =>
-      queue.addItems(reports.map((report) => createReceivedReport(controller, report))),
+    submitReports(controller, reports) {
+      const answersCommand = reports.some(({ report }) => report.commandId);
+      const receivedReports = reports.map((report) => createReceivedReport(controller, report));
+      return queue.addItems(receivedReports, answersCommand);
+    },
     waitUntilIdle: queue.waitUntilIdle,
   };
 }

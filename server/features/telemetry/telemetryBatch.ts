@@ -4,7 +4,7 @@ import { extractReadingValues } from '@fanstead/domain/devices/readingValues';
 import type { ReadingValues } from '@fanstead/domain/devices/readingValues';
 import { applyReport, isErrorOnlyReport } from '@fanstead/domain/devices/reportedState';
 import type { ControllerIdentity, DeviceReport } from '../../mqtt/drivers/driver';
-import type { DeviceCache } from './deviceCache';
+import type { CompanyDevices } from '../devices/deviceCache';
 
 export interface ReceivedReport extends DeviceReport {
   controller: ControllerIdentity;
@@ -19,6 +19,8 @@ export interface NewReading {
   values: ReadingValues;
 }
 
+export type NewState = Pick<DeviceSnapshot, 'id' | 'companyId' | 'reported'>;
+
 export interface DeviceStateChange extends StateChange {
   device: DeviceSnapshot;
 }
@@ -27,18 +29,22 @@ export interface DeviceStateChange extends StateChange {
 export interface TelemetryBatch {
   readings: NewReading[];
   stateChanges: DeviceStateChange[];
-  /** Devices that a controller reported for the first time. */
-  claimedDevices: DeviceSnapshot[];
+  /** The state of each device after its last report in the batch. */
+  statesByDeviceId: Map<string, NewState>;
+  /** Devices without a controller, each with the first one that reported it. */
+  claimsByDeviceId: Map<string, ControllerIdentity>;
   /** Live reports that match no device, or a device of another controller. */
   discoveries: ReceivedReport[];
 }
 
 function addLiveReport(batch: TelemetryBatch, device: DeviceSnapshot, received: ReceivedReport): void {
+  const { id, companyId } = device;
   const { report, receivedAtMs, readingTimeUs } = received;
-  const current = isErrorOnlyReport(report) ? device.reported : applyReport(device.reported, report, receivedAtMs);
+  const previous = (batch.statesByDeviceId.get(id) ?? device).reported;
+  const current = isErrorOnlyReport(report) ? previous : applyReport(previous, report, receivedAtMs);
   if (current === null) return;
-  batch.stateChanges.push({ device, report, receivedAtMs, previous: device.reported, current });
-  device.reported = current;
+  batch.stateChanges.push({ device, report, receivedAtMs, previous, current });
+  batch.statesByDeviceId.set(id, { id, companyId, reported: current });
   const values = extractReadingValues(device, report, current);
   if (values) batch.readings.push({ device, timeUs: readingTimeUs, values });
 }
@@ -55,17 +61,31 @@ function addHistoryReport(
   if (isWithinRetention && values) batch.readings.push({ device, timeUs: timeMs * 1_000, values });
 }
 
-/** Applies the reports, in order, to the cached devices. If the batch is not committed, invalidate their companies. */
-export function applyReports(deviceCache: DeviceCache, reports: ReceivedReport[], retentionMs: number): TelemetryBatch {
-  const batch: TelemetryBatch = { readings: [], stateChanges: [], claimedDevices: [], discoveries: [] };
+/** Returns the id of the device's controller. A device without one is claimed by the first `reporter`. */
+function resolveControllerId(batch: TelemetryBatch, device: DeviceSnapshot, reporter: ControllerIdentity): string {
+  if (device.controllerId !== null) return device.controllerId;
+  const controller = batch.claimsByDeviceId.get(device.id) ?? reporter;
+  batch.claimsByDeviceId.set(device.id, controller);
+  return controller.id;
+}
+
+/** Applies the reports in order. The devices are not modified. */
+export function createTelemetryBatch(
+  devicesByCompanyId: Map<string, CompanyDevices>,
+  reports: ReceivedReport[],
+  retentionMs: number,
+): TelemetryBatch {
+  const batch: TelemetryBatch = {
+    readings: [],
+    stateChanges: [],
+    statesByDeviceId: new Map(),
+    claimsByDeviceId: new Map(),
+    discoveries: [],
+  };
   for (const received of reports) {
     const { controller, hardwareId, report } = received;
-    const device = deviceCache.findDevice(controller.companyId, hardwareId);
-    if (device?.controllerId === null) {
-      device.controllerId = controller.id;
-      batch.claimedDevices.push(device);
-    }
-    if (device?.controllerId !== controller.id) {
+    const device = devicesByCompanyId.get(controller.companyId)?.byHardwareId.get(hardwareId);
+    if (!device || resolveControllerId(batch, device, controller) !== controller.id) {
       if (!report.ts) batch.discoveries.push(received);
     } else if (report.ts) {
       addHistoryReport(batch, device, received, retentionMs);
