@@ -27,7 +27,6 @@ const SERVICE_ONLY_PATTERN = {
     '@react-native-community/netinfo',
     '@react-native-community/datetimepicker',
     'expo-clipboard',
-    'expo-constants',
     'expo-haptics',
     'expo-image-manipulator',
     'expo-image-picker',

@@ -3,7 +3,7 @@ import type { ConfigIssue } from './configIssues';
 import { formatBusName, type BusEntry, type ConfigFile } from './configSchema';
 import { resolveDevice, type RegisterMap } from './resolveDevice';
 
-export interface DeviceConfig {
+interface DeviceConfig {
   hardwareId: string;
   unitId: number;
   registerMap: RegisterMap;
