@@ -8,7 +8,7 @@ import {
 } from '@fanstead/server/testing/fixtures';
 import { connectMqttClient } from '@fanstead/server/testing/testController';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it } from 'vitest';
 import { anyText, anyValue } from './testing/arbitraries';
 import { startServerProcess } from './testing/faultFixtures';
 
@@ -85,10 +85,16 @@ const PROTOCOLS = [
   },
 ];
 
+let server;
+
+beforeAll(async () => {
+  server = await startServerProcess();
+});
+afterAll(() => server.close());
+
 it.each(PROTOCOLS)(
   'acknowledges arbitrary $protocol messages without an error',
   async ({ protocol, hardwareId, topics, message }) => {
-    const server = await startServerProcess();
     const { id: companyId } = await createCompany(server);
     const { api } = await createMember(server, companyId, 'admin');
     const fan = await createDevice(server, await createBarn(server, companyId), { hardwareId });
@@ -104,7 +110,7 @@ it.each(PROTOCOLS)(
     for (const [topic, text] of messages) client.publish(topic, text, { qos: 1 }, () => acknowledgedCount++);
 
     await expect.poll(() => acknowledgedCount === 1_000 || !client.connected).toBe(true);
-    expect(server.errorLines).toEqual([]);
+    expect(server.errorLines.splice(0)).toEqual([]);
     expect(acknowledgedCount).toBe(1_000);
     expect((await api.get(`/devices/${fan.id}`)).body.state.online).toBe(true);
     expect((await api.get('/discovered-devices')).status).toBe(200);

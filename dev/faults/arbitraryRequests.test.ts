@@ -6,26 +6,21 @@ import {
   sendRouteRequest,
 } from '@fanstead/server/testing/routeAccess/requestTemplates';
 import { ROUTE_EXPECTATIONS } from '@fanstead/server/testing/routeAccess/routeExpectations';
-import { createTemporaryDatabase } from '@fanstead/server/testing/temporaryDatabase';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { startBuiltServer } from '../load/builtServer';
 import { anyText, anyValue } from './testing/arbitraries';
+import { startServerProcess } from './testing/faultFixtures';
 
 const RUN_COUNT = 15;
 
-let temporaryDatabase, server, paths, sharedCompany;
+let server, paths, sharedCompany;
 
 beforeAll(async () => {
-  temporaryDatabase = await createTemporaryDatabase();
-  server = await startBuiltServer(temporaryDatabase.url);
+  server = await startServerProcess();
   ({ paths } = (await createApiClient(server).get('/openapi.json')).body);
   sharedCompany = await createPopulatedCompany(server);
 });
-afterAll(async () => {
-  await server.close();
-  await temporaryDatabase.drop();
-});
+afterAll(() => server.close());
 
 function createMatchingArbitrary(schema, ids) {
   const alternatives = schema.anyOf ?? schema.oneOf;

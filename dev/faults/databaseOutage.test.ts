@@ -4,9 +4,10 @@ import { createTestFarm } from '@fanstead/server/testing/testFarm';
 import { startTestServer } from '@fanstead/server/testing/testServer';
 import { connectTestSocket } from '@fanstead/server/testing/testSocket';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { startBuiltServer } from '../load/builtServer';
 import { connectFanClient } from '../load/fanClient';
 import { createLoadFarm } from '../load/loadFarm';
-import { createDatabaseUrl, startDatabaseProxy, startServerProcess } from './testing/faultFixtures';
+import { createDatabaseUrl, startDatabaseProxy } from './testing/faultFixtures';
 
 let databaseUrl, proxy, server, farm;
 
@@ -23,7 +24,8 @@ describe('the built server', () => {
   let fanClient;
 
   beforeEach(async () => {
-    server = await startServerProcess(databaseUrl, { DATABASE_URL: proxy.url });
+    server = await startBuiltServer(databaseUrl, { DATABASE_URL: proxy.url });
+    onTestFinished(server.close);
     farm = await createLoadFarm(server, 1);
     fanClient = await connectFanClient(server, farm.fans[0]);
   });

@@ -1,5 +1,5 @@
 import { connectTestSocket } from '@fanstead/server/testing/testSocket';
-import { beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, it } from 'vitest';
 import { connectFanClient, connectFanClients } from '../load/fanClient';
 import { createLoadFarm } from '../load/loadFarm';
 import { startServerProcess } from './testing/faultFixtures';
@@ -9,6 +9,7 @@ let server;
 beforeEach(async () => {
   server = await startServerProcess();
 });
+afterEach(() => server.close());
 
 it('keeps answering REST while 1,000 controllers connect at once', async () => {
   const { admin, fans } = await createLoadFarm(server, 1_000);

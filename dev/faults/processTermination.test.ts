@@ -1,5 +1,5 @@
 import { connectTestSocket } from '@fanstead/server/testing/testSocket';
-import { beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, it } from 'vitest';
 import { connectFanClients } from '../load/fanClient';
 import { createLoadFarm } from '../load/loadFarm';
 import { startServerProcess } from './testing/faultFixtures';
@@ -27,6 +27,7 @@ beforeEach(async () => {
   startLoad();
   await expect.poll(() => acknowledgedValues.length).toBeGreaterThan(1_000);
 });
+afterEach(() => server.close());
 
 it('has stored every reading that got a PUBACK before SIGKILL', async () => {
   await server.stop('SIGKILL');

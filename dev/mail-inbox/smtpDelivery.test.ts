@@ -120,9 +120,7 @@ describe('CLI', () => {
       SMTP_URL: smtpUrl,
       ...environment,
     };
-    return promisify(execFile)(process.execPath, ['--import', 'tsx', 'server/cli.ts', ...argumentText.split(' ')], {
-      env,
-    });
+    return promisify(execFile)(process.execPath, ['server/dist/cli.js', ...argumentText.split(' ')], { env });
   }
 
   function submitPrintedCode(path, stdout) {

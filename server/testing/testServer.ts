@@ -23,6 +23,7 @@ export const TEST_ENVIRONMENT = {
 export interface TestServerOptions {
   /** Default: Monday 2027-07-05T10:00:00Z. */
   startTime?: string;
+  /** With `DATABASE_URL`, the server uses that database and the caller drops it. */
   environment?: Record<string, string>;
   /** Default: a transport that appends to `sentMails`. */
   mailTransport?: MailTransport;
@@ -44,23 +45,23 @@ export interface TestServer {
 
 /** Starts the real server on a temporary database and free ports, with a clock that only the test moves. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const temporaryDatabase = await createTemporaryDatabase();
+  const temporaryDatabase = options.environment?.DATABASE_URL ? null : await createTemporaryDatabase();
   const sentMails: SendMailOptions[] = [];
   const logEntries: Record<string, unknown>[] = [];
   const logger = pino({ level: 'warn' }, { write: (line) => logEntries.push(JSON.parse(line)) });
-  const config = parseConfig({ ...TEST_ENVIRONMENT, DATABASE_URL: temporaryDatabase.url, ...options.environment });
+  const config = parseConfig({ ...TEST_ENVIRONMENT, DATABASE_URL: temporaryDatabase?.url, ...options.environment });
   const database = createDatabase(config.DATABASE_URL, logger);
   const clock = createManualClock(Date.parse(options.startTime ?? '2027-07-05T10:00:00Z'));
   const mailTransport = options.mailTransport ?? { sendMail: async (mail) => sentMails.push(mail) };
   const dependencies = { config, database, clock, logger, mailTransport };
 
-  async function dropDatabase(): Promise<void> {
+  async function releaseDatabase(): Promise<void> {
     await database.destroy();
-    await temporaryDatabase.drop();
+    await temporaryDatabase?.drop();
   }
 
   let server = await createServer(dependencies).catch(async (error) => {
-    await dropDatabase();
+    await releaseDatabase();
     throw error;
   });
   const { httpPort, mqttPort } = server;
@@ -79,9 +80,6 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       await clock.jump(downtimeMs);
       server = await createServer({ ...dependencies, config: { ...config, HTTP_PORT: httpPort, MQTT_PORT: mqttPort } });
     },
-    async close() {
-      await server.close();
-      await dropDatabase();
-    },
+    close: () => server.close().finally(releaseDatabase),
   };
 }

@@ -1,4 +1,3 @@
-// Each resource is released when the current test ends.
 import { connect } from 'node:net';
 import { pipeline } from 'node:stream';
 import { startTcpListener } from '@fanstead/gateway/testing/tcpListener';
@@ -7,22 +6,24 @@ import { onTestFinished } from 'vitest';
 import { startBuiltServer } from '../../load/builtServer';
 import type { BuiltServer } from '../../load/builtServer';
 
+/** The database is dropped when the test ends. */
 export async function createDatabaseUrl(): Promise<string> {
   const { url, drop } = await createTemporaryDatabase();
   onTestFinished(drop);
   return url;
 }
 
-export async function startServerProcess(
-  databaseUrl?: string,
-  overrides?: Record<string, string>,
-): Promise<BuiltServer> {
-  const server = await startBuiltServer(databaseUrl ?? (await createDatabaseUrl()), overrides);
-  onTestFinished(server.close);
-  return server;
+/** Starts the built server on a temporary database, which `close` drops. */
+export async function startServerProcess(): Promise<BuiltServer> {
+  const { url, drop } = await createTemporaryDatabase();
+  const server = await startBuiltServer(url).catch(async (error) => {
+    await drop();
+    throw error;
+  });
+  return { ...server, close: () => server.close().finally(drop) };
 }
 
-/** Starts a loopback TCP proxy in front of PostgreSQL. `url` is `databaseUrl` through it. */
+/** Starts a loopback TCP proxy in front of PostgreSQL, until the test ends. `url` is `databaseUrl` through it. */
 export async function startDatabaseProxy(
   databaseUrl: string,
 ): Promise<{ url: string; setReachable(value: boolean): void }> {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { HOUR_MS, MINUTE_MS } from '@fanstead/domain/time';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createBarn, createDevice, createMember } from '../../testing/fixtures';
 import { getMails } from '../../testing/testAccounts';
 import { createTestFarm } from '../../testing/testFarm';
@@ -222,7 +222,7 @@ describe('webhook', () => {
     answerWebhook = (response) => openResponses.push(response);
     await farm.admin.api.post('/alarms/test');
     const delivery = server.clock.jump(CYCLE_MS);
-    await vi.waitFor(() => expect(openResponses).toHaveLength(1), 5_000);
+    await expect.poll(() => openResponses.length).toBe(1);
 
     await raiseFaultAlarm();
 
