@@ -1,8 +1,17 @@
-/** Returns a function whose calls run `task` one after another. `task` must not reject. */
+/**
+ * Returns a function that runs `task` after its current run. The calls during one run share the next run,
+ * so a slow task builds no backlog. `task` must not reject.
+ */
 export function serializeCalls(task: () => Promise<void>): () => Promise<void> {
-  let lastCall = Promise.resolve();
+  let lastRun = Promise.resolve();
+  let hasQueuedRun = false;
   return () => {
-    lastCall = lastCall.then(task);
-    return lastCall;
+    if (hasQueuedRun) return lastRun;
+    hasQueuedRun = true;
+    lastRun = lastRun.then(() => {
+      hasQueuedRun = false;
+      return task();
+    });
+    return lastRun;
   };
 }
