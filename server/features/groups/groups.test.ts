@@ -114,6 +114,15 @@ describe('the target group of an active program', () => {
     expect(response.body).toMatchObject({ code: 'usedByActiveProgram', params: { programName: 'Cooling' } });
   });
 
+  it('cannot be moved to another barn', async () => {
+    const otherBarn = await createBarn(server, farm.companyId);
+    const fanIds = [(await createDevice(server, otherBarn)).id];
+
+    const response = await api.patch(`/groups/${group.id}`, { barnId: otherBarn.id, fanIds });
+
+    expect(response.body).toMatchObject({ code: 'usedByActiveProgram', params: { programName: 'Cooling' } });
+  });
+
   it('passes a change of its fans on to the program', async () => {
     await api.patch(`/groups/${group.id}`, { fanIds: [otherFan.id] });
 

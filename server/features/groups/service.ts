@@ -33,6 +33,7 @@ export function updateGroup(
   return changeRecords(context, companyId, ['groups', 'programs', 'devices'], async (transaction) => {
     const stored = await getGroup(transaction, companyId, id);
     const updated = await saveGroup(transaction, { ...stored, ...update });
+    if (updated.barnId !== stored.barnId) await assertUnusedByActiveProgram(transaction, companyId, id);
     await updateActiveGroupTargets(transaction, companyId, id);
     return updated;
   });
