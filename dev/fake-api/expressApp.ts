@@ -7,6 +7,7 @@ import {
   type UserProfile,
 } from '@fanstead/domain/schemas/auth';
 import { MAX_PLAN_MEGABYTES } from '@fanstead/domain/schemas/barn';
+import { omitEmptyParameters } from '@fanstead/server/http/emptyInput';
 import type { Clock } from '@fanstead/server/time/clock';
 import cors from 'cors';
 import express, { type Express, type NextFunction, type Request, type Response } from 'express';
@@ -49,7 +50,7 @@ function authorizeRequest(accounts: FakeAccounts, request: Request, permission: 
     company: requireCompany(accounts, user, request.get('X-Company-Id') ?? '', permission),
     issuer: { id: user.id, name: user.displayName },
     id: String(request.params.id),
-    query: request.query,
+    query: omitEmptyParameters(request.query),
     body: request.body,
     contentType: request.get('Content-Type') ?? '',
   };

@@ -61,8 +61,8 @@ export function runProgramTest(
   const devices = getProgramDevices(input.references);
   const lockedDevices = [...devices.fans, ...devices.valves].filter(({ maintenanceLock }) => maintenanceLock !== null);
   const outcome =
-    tempC === undefined
-      ? simulateHistory(program, devices, input)
-      : simulateTemperature(program, devices, tempC, input.nowMs);
+    typeof tempC === 'number'
+      ? simulateTemperature(program, devices, tempC, input.nowMs)
+      : simulateHistory(program, devices, input);
   return { ...emptyResult, ...outcome, passed: true, lockedDeviceIds: lockedDevices.map(({ id }) => id) };
 }

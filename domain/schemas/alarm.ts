@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { barnUpdateSchema, getThiThresholdRange } from './barn';
 import type { BarnUpdate, Species } from './barn';
-import { idSchema, optionalIdQuerySchema, pageQuerySchema, timestampSchema } from './common';
+import { idSchema, pageQuerySchema, timestampSchema } from './common';
 
 export const alarmKindSchema = z.enum([
   'fault',
@@ -55,7 +55,7 @@ export type AlarmStatus = z.infer<typeof alarmStatusSchema>;
 export const alarmQuerySchema = pageQuerySchema.extend({
   status: alarmStatusSchema.optional(),
   kind: alarmKindSchema.optional(),
-  barnId: optionalIdQuerySchema,
+  barnId: idSchema.optional(),
 });
 export type AlarmQuery = z.infer<typeof alarmQuerySchema>;
 

@@ -5,9 +5,6 @@ import { formatTimestamp } from '../time';
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
-/** An id in a query string. An empty value counts as absent. */
-export const optionalIdQuerySchema = z.union([idSchema, z.literal('').transform(() => undefined)]).optional();
-
 /** ISO 8601 in UTC, as every record carries it. */
 export const timestampSchema = z.iso.datetime();
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { THI_LEVELS } from '../climate/thi';
-import { idSchema, optionalIdQuerySchema, timestampSchema } from './common';
+import { idSchema, timestampSchema } from './common';
 import { readingQuerySchema } from './reading';
 
-export const dashboardQuerySchema = readingQuerySchema.extend({ barnId: optionalIdQuerySchema });
+export const dashboardQuerySchema = readingQuerySchema.extend({ barnId: idSchema.optional() });
 export type DashboardQuery = z.infer<typeof dashboardQuerySchema>;
 
 /** The figures that follow from the current device states. null means that no device provides the value. */

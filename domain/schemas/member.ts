@@ -30,7 +30,7 @@ export const invitationRequestSchema = z.object({
   email: emailSchema,
   role: roleSchema,
   /** Default: the language of the inviting admin. A recipient with an account gets the language of that account. */
-  language: languageSchema.optional(),
+  language: languageSchema.nullish(),
 });
 export type InvitationRequest = z.infer<typeof invitationRequestSchema>;
 
@@ -45,10 +45,11 @@ export const invitationPreviewSchema = z.object({
 });
 export type InvitationPreview = z.infer<typeof invitationPreviewSchema>;
 
-const newAccountSchema = z.object({ displayName: displayNameSchema, password: newPasswordSchema });
-
 /** `displayName` and `password` are required for a new user, and ignored for an existing one. */
-export const invitationAcceptanceSchema = newAccountSchema.partial().extend(invitationCodeSchema.shape);
+export const invitationAcceptanceSchema = invitationCodeSchema.extend({
+  displayName: displayNameSchema.nullish(),
+  password: newPasswordSchema.nullish(),
+});
 export type InvitationAcceptance = z.infer<typeof invitationAcceptanceSchema>;
 
 export const acceptedInvitationSchema = z.object({

@@ -38,7 +38,7 @@ export type Schedule = z.infer<typeof scheduleSchema>;
 
 const sprinklerActionSchema = z.object({
   deviceId: idSchema,
-  additionalDeviceIds: createIdListSchema(MAX_ADDITIONAL_VALVE_COUNT).optional(),
+  additionalDeviceIds: createIdListSchema(MAX_ADDITIONAL_VALVE_COUNT).nullish(),
   aboveC: programTempSchema,
   runMin: runMinSchema,
   cooldownMin: z.int().min(0).max(MINUTES_PER_DAY),
@@ -77,7 +77,7 @@ const { shape } = definitionSchema;
 export const programRequestSchema = definitionSchema
   .extend({
     targetGroupId: shape.targetGroupId.default(null),
-    targetFanIds: shape.targetFanIds.default([]),
+    targetFanIds: shape.targetFanIds.nullish().transform((ids) => ids ?? []),
     schedule: shape.schedule.default(null),
     sprinkler: shape.sprinkler.default(null),
     failSafeSpeedPct: shape.failSafeSpeedPct.default(null),
@@ -94,9 +94,10 @@ export type ProgramRequest = z.input<typeof programRequestSchema>;
 
 /** Absent fields keep their value. The merged definition must satisfy `programRequestSchema`. */
 export const programUpdateSchema = definitionSchema.partial().extend({
+  targetFanIds: shape.targetFanIds.nullish(),
   version: z.int(),
   /** Saves, tests and activates in one transaction. */
-  activate: z.boolean().optional(),
+  activate: z.boolean().nullish(),
 });
 export type ProgramUpdate = z.infer<typeof programUpdateSchema>;
 

@@ -4,8 +4,8 @@ import { idSchema, timestampSchema } from './common';
 import { programEvaluationSchema, programTempSchema } from './program';
 
 export const programTestRequestSchema = z
-  .object({ tempC: programTempSchema.optional(), range: z.literal('24h').optional() })
-  .refine(({ tempC, range }) => (tempC === undefined) !== (range === undefined), {
+  .object({ tempC: programTempSchema.nullish(), range: z.literal('24h').nullish() })
+  .refine(({ tempC, range }) => (typeof tempC === 'number') !== (range === '24h'), {
     path: ['tempC'],
     error: 'exactly one of tempC and range is required',
     params: { code: 'required' },

@@ -23,7 +23,7 @@ function formatLinkLines(link: AccountLink): string[] {
 export async function inviteMember(
   context: MailContext,
   transaction: Database,
-  { companyId, ...request }: Required<InvitationRequest> & { companyId: string },
+  { companyId, ...request }: InvitationRequest & { companyId: string; language: Language },
 ): Promise<string[]> {
   const { invitation, link } = await issueInvitation(context, transaction, companyId, request);
   return [

@@ -47,6 +47,22 @@ it('names the invalid path parameter', async () => {
   });
 });
 
+it.each(['application/json', 'application/x-www-form-urlencoded'])('accepts an empty %s body', async (contentType) => {
+  const api = createApiClient(server, async () => ({
+    ...(await farm.admin.createHeaders()),
+    'Content-Type': contentType,
+  }));
+
+  expect((await api.post('/alarms/test')).status).toBe(200);
+});
+
+it.each(['/dashboard?barnId=&range=', '/alarms?status=&kind=&barnId=&limit=&createdBefore='])(
+  'treats the empty parameters of %s as absent',
+  async (path) => {
+    expect((await farm.admin.api.get(path)).status).toBe(200);
+  },
+);
+
 it('refuses a body above 256 KB', async () => {
   const fan = await farm.addDevice();
 

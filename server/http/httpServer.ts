@@ -13,6 +13,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ServerContext } from '../context';
 import { registerAccessControl } from './accessControl';
+import { removeEmptyInput } from './emptyInput';
 import { sendError } from './errorResponse';
 import { registerOpenApi } from './openApi';
 
@@ -56,6 +57,7 @@ export async function createHttpServer(context: ServerContext): Promise<HttpServ
   app.addHook('onRequest', async () => {
     if (!context.databaseLock.isHeld()) throw new DomainError('serviceUnavailable', 'the database is unreachable');
   });
+  app.addHook('onRequest', removeEmptyInput);
   app.addHook('onSend', async (_request, reply) => {
     reply.header('X-Server-Time', context.clock.getTimeMs());
     if (!reply.hasHeader('Cache-Control')) reply.header('Cache-Control', 'no-store');

@@ -36,8 +36,8 @@ async function createInvitedUser(
   { displayName, password }: InvitationAcceptance,
   nowMs: number,
 ): Promise<User> {
-  if (displayName === undefined || password === undefined) {
-    const field = displayName === undefined ? 'displayName' : 'password';
+  if (!displayName || !password) {
+    const field = displayName ? 'password' : 'displayName';
     throw new DomainError('invalidRequest', `${field} is required for a new user`, { field });
   }
   const passwordHash = await hashPassword(password);

@@ -24,7 +24,7 @@ export async function issueInvitation(
   { config, clock, mailOutbox }: MailContext,
   transaction: Database,
   companyId: string,
-  { email, role, language }: Required<InvitationRequest>,
+  { email, role, language }: Pick<Invitation, 'email' | 'role' | 'language'>,
 ): Promise<{ invitation: Invitation; link: AccountLink }> {
   const company = await lockCompany(transaction, companyId);
   if ((await findMembers(transaction, companyId)).some((member) => member.email === email)) {

@@ -55,7 +55,7 @@ export type DeviceOptions = Record<'groups' | 'fans' | 'sensors' | 'valves', Opt
 export const BLANK_RULE: RuleValues = { thresholdC: null, speedPct: null };
 const DEFAULT_RULES = [{ thresholdC: 25, speedPct: 50 }];
 const DEFAULT_SCHEDULE = { days: ISO_WEEKDAYS, start: '06:00', end: '20:00' };
-const DEFAULT_SPRINKLER = { deviceId: null, additionalDeviceIds: [], aboveC: 24, runMin: 1, cooldownMin: 10 };
+const DEFAULT_SPRINKLER = { deviceId: null, aboveC: 24, runMin: 1, cooldownMin: 10 };
 const DEFAULT_VENTILATION = { speedPct: 30, runMin: 2, intervalMin: 10 };
 
 function convertTemperatures(
@@ -98,7 +98,7 @@ export function createFormValues(
     failSafeSpeedPct: source.failSafeSpeedPct ?? null,
     hysteresisC: source.hysteresisC ?? null,
     schedule: schedule ?? DEFAULT_SCHEDULE,
-    sprinkler: { ...DEFAULT_SPRINKLER, ...sprinkler },
+    sprinkler: { ...DEFAULT_SPRINKLER, ...sprinkler, additionalDeviceIds: sprinkler?.additionalDeviceIds ?? [] },
     outsideScheduleRules: outsideScheduleRules ?? rules,
     minimumVentilation: minimumVentilation ?? DEFAULT_VENTILATION,
     enabled: {
