@@ -55,8 +55,9 @@ function Tab({ label, icon, count, focused, onPress }: TabProps): ReactElement {
       onPress={onPress}
       className="h-16 min-w-14 grow items-center justify-end px-0.5 pb-2"
     >
+      {/* Android draws square corners on a view that gets its first background color after mounting. */}
       <View
-        className={`items-center justify-center rounded-full ${focused ? 'h-14 w-14 border-4 border-tabBar bg-accentActive' : 'h-8 w-10'}`}
+        className={`items-center justify-center rounded-full ${focused ? 'h-14 w-14 border-4 border-tabBar bg-accentActive' : 'h-8 w-10 bg-tabBar'}`}
       >
         {icon}
         <CountBadge count={count} />
