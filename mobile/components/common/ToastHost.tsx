@@ -21,8 +21,6 @@ function ToastCard({ toast: { text1, text2, isVisible }, icon, fillClassName }: 
   return (
     <View
       accessible
-      // A dismissed toast stays mounted above the screen.
-      aria-hidden={!isVisible}
       className={`mx-4 min-h-14 flex-row items-center gap-3 self-stretch rounded-dialog px-4 py-3 ${fillClassName}`}
       style={shadows.floating}
     >
