@@ -7,10 +7,13 @@ import { formatAlarmMessage } from '@fanstead/server/features/alarms/alarmText';
 import { listByBarn, type FakeCompany } from './fakeCompany';
 import { listActivePrograms } from './fakePrograms';
 
+/** Returns the reverse of the API's order: the resolved alarms and then the others, each oldest first. */
 export function listAlarms(company: FakeCompany, { barnId, kind, status }: Partial<AlarmQuery>): Alarm[] {
-  return listByBarn(company.alarms, barnId).filter(
-    (alarm) => (!kind || alarm.kind === kind) && (!status || getAlarmStatus(alarm) === status),
-  );
+  return listByBarn(company.alarms, barnId)
+    .filter((alarm) => (!kind || alarm.kind === kind) && (!status || getAlarmStatus(alarm) === status))
+    .sort(
+      (first, second) => Number(getAlarmStatus(second) === 'resolved') - Number(getAlarmStatus(first) === 'resolved'),
+    );
 }
 
 export function countActiveAlarms(company: FakeCompany, barnId?: AlarmQuery['barnId']): number {

@@ -10,7 +10,7 @@ const OFFLINE = { ...MILD, updatedAt: formatTimestamp(0) };
 function decideAlarm(kind, sensorStates, { barn, isActive = false, elapsedMs, isGracePeriod = false } = {}) {
   const sensors = sensorStates.map((state) => ({
     type: 'sensor',
-    state: { fault: null, humidityPct: null, updatedAt: formatTimestamp(NOW_MS), ...state },
+    state: { online: true, fault: null, humidityPct: null, updatedAt: formatTimestamp(NOW_MS), ...state },
   }));
   const { decision, delayStartedAtMs } = decideBarnAlarm(
     kind,

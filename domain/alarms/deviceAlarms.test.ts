@@ -92,6 +92,12 @@ describe('decideHighTempAlarm', () => {
     });
   });
 
+  it('raises 5 min after the clock was set back by an hour', () => {
+    const reported = [3_600_000, 0, 200_000].reduce((state, timeMs) => applyReport(state, { tempC: 36 }, timeMs), null);
+
+    expect(decideHighTempAlarm({ ...hotSensor, reported }, createTime(300_000)).action).toBe('raise');
+  });
+
   it('restarts the delay after one value below the threshold', () => {
     const sensor = createDevice({ 0: { tempC: 36 }, 1_000: { tempC: 34.9 }, 2_000: { tempC: 36 } }, SENSOR);
 

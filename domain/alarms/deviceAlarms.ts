@@ -1,7 +1,7 @@
 import type { DeviceSnapshot } from '../devices/deviceSnapshot';
 import { isOnline } from '../devices/deviceState';
-import { deriveFault } from '../devices/faults';
-import { getFreshness } from '../devices/freshness';
+import { deriveFault, selectFault } from '../devices/faults';
+import { isExpired } from '../devices/freshness';
 import { HIGH_TEMP_THRESHOLD_C } from '../devices/reportedState';
 import type { ReportedState } from '../devices/reportedState';
 import { MINUTE_MS } from '../time';
@@ -18,7 +18,7 @@ function getObservedUntilMs(reported: ReportedState, { nowMs, isGracePeriod }: E
 export function decideOfflineAlarm(device: DeviceSnapshot, time: EvaluationTime): AlarmDecision {
   if (device.maintenanceLock !== null) return CLEAR;
   const silentSinceMs = device.reported?.updatedAtMs ?? Date.parse(device.createdAt);
-  return decideMissingInput(getFreshness(silentSinceMs, time.nowMs) === 'offline', time);
+  return decideMissingInput(isExpired(silentSinceMs, time.nowMs), time);
 }
 
 /** A maintenance lock suppresses the reported fault, but not a derived one such as a valve that stays open. */
@@ -28,7 +28,7 @@ export function decideFaultAlarm(device: DeviceSnapshot, time: EvaluationTime): 
   const online = isOnline(device, time.nowMs);
   const observedUntilMs = online ? getObservedUntilMs(reported, time) : reported.updatedAtMs;
   const reportedFault = device.maintenanceLock === null ? reported.fault : null;
-  const fault = reportedFault ?? deriveFault(device, reported, observedUntilMs);
+  const fault = selectFault(reportedFault, deriveFault(device, reported, observedUntilMs));
   if (fault !== null) return online ? { action: 'raise', values: { fault } } : KEEP;
   const isUnconfirmed = online && deriveFault(device, reported, time.nowMs) !== null;
   return isUnconfirmed ? KEEP : CLEAR;
@@ -37,7 +37,7 @@ export function decideFaultAlarm(device: DeviceSnapshot, time: EvaluationTime): 
 /** Only a current value of a working sensor clears the alarm: silence or a fault does not mean that it is cooler. */
 export function decideHighTempAlarm({ type, reported }: DeviceSnapshot, time: EvaluationTime): AlarmDecision {
   if (type !== 'sensor') return CLEAR;
-  if (!reported?.tempC || getFreshness(reported.tempC.measuredAtMs, time.nowMs) === 'offline') return KEEP;
+  if (!reported?.tempC || isExpired(reported.tempC.measuredAtMs, time.nowMs)) return KEEP;
   const tempC = reported.tempC.value;
   const { highTempSinceMs } = reported;
   if (highTempSinceMs !== null && getObservedUntilMs(reported, time) - highTempSinceMs >= HIGH_TEMP_DELAY_MS) {

@@ -1,6 +1,7 @@
 import { groupByKey } from '../collections';
 import type { DeviceSnapshot } from '../devices/deviceSnapshot';
 import { deriveDeviceState } from '../devices/deviceState';
+import { isDerivedFault } from '../devices/faults';
 import { compareNames } from '../names';
 import { calculateProgramInput } from '../programs/programInput';
 import type { Alarm, AlarmKind } from '../schemas/alarm';
@@ -30,7 +31,7 @@ export interface AlarmInput {
   /** Every sensor. Any other device may be left out while it is online and has no fault. */
   devices: readonly DeviceSnapshot[];
   activePrograms: readonly MonitoredProgram[];
-  activeAlarms: readonly (AlarmKey & { id: string })[];
+  activeAlarms: readonly (AlarmKey & Pick<Alarm, 'id' | 'params'>)[];
   delays: readonly AlarmDelay[];
 }
 
@@ -109,9 +110,19 @@ function createNewAlarms(results: BarnResult[], nowMs: number): NewAlarm[] {
   );
 }
 
+/**
+ * A new derived fault replaces the active alarm, whose acknowledgement would otherwise suppress its mail.
+ * A changed reported fault does not, because its text may contain a measurement.
+ */
+function hasNewDerivedFault(decision: AlarmDecision, activeAlarm: Pick<Alarm, 'params'>): boolean {
+  const fault = decision.action === 'raise' ? decision.values?.fault : undefined;
+  return isDerivedFault(fault) && fault !== activeAlarm.params.fault;
+}
+
 /** Evaluates every alarm condition. An alarm whose subject is not in `input` is cleared. */
 export function evaluateAlarms(input: AlarmInput, time: EvaluationTime): AlarmChanges {
-  const activeKeys = new Set(input.activeAlarms.map(formatKey));
+  const activeAlarmsByKey = new Map(input.activeAlarms.map((alarm) => [formatKey(alarm), alarm]));
+  const activeKeys = new Set(activeAlarmsByKey.keys());
   const delaysByKey = new Map(input.delays.map((delay) => [formatKey(delay), delay]));
   const devicesByBarnId = groupByKey(input.devices, (device) => device.barnId);
   const programsByBarnId = groupByKey(input.activePrograms, (program) => program.barnId);
@@ -129,8 +140,12 @@ export function evaluateAlarms(input: AlarmInput, time: EvaluationTime): AlarmCh
       .map((result) => ({ ...result, barn, key: formatKey({ ...result, barnId: barn.id }) }));
   });
 
-  const unclearedKeys = new Set(results.map(({ key }) => key));
-  const inactiveResults = results.filter(({ key }) => !activeKeys.has(key));
+  const continuedResults = results.filter(({ key, decision }) => {
+    const activeAlarm = activeAlarmsByKey.get(key);
+    return activeAlarm !== undefined && !hasNewDerivedFault(decision, activeAlarm);
+  });
+  const unclearedKeys = new Set(continuedResults.map(({ key }) => key));
+  const inactiveResults = results.filter(({ key }) => !unclearedKeys.has(key));
   const runningDelays = results.flatMap(({ runningDelay }) => runningDelay ?? []);
   const runningDelayKeys = new Set(runningDelays.map(formatKey));
   return {

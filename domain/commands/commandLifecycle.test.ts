@@ -46,6 +46,16 @@ describe('issuing', () => {
     expect(sendCommand(fan, ON, { nowMs: 300_000 }).command.failureReason).toBe('deviceOffline');
   });
 
+  it.each([
+    [1, 59_999],
+    [0, 60_000],
+  ])('counts %d program failures without a connection %d ms after the last report', (expected, nowMs) => {
+    const input = { request: ON, source: 'program', issuer: null };
+    const options = { id: 'command-1', nowMs, dispatchAtMs: nowMs, isControllerConnected: false };
+
+    expect(issueCommand(createDevice({ on: false }), input, options).device.programFailureCount).toBe(expected);
+  });
+
   it('refuses an action of another device type', () => {
     expect(() => sendCommand(createDevice({ on: false }), RUN_45)).toThrow('sprinklerRun does not apply to a fan');
   });

@@ -10,6 +10,7 @@ import { isStopCommand } from './commandMessage';
 
 export const COMMAND_TIMEOUT_MS = 10 * SECOND_MS;
 export const OVERRIDE_DURATION_MS = 30 * MINUTE_MS;
+export const NO_OVERRIDE = { overrideUntil: null, overrideByName: null };
 
 // A matching state that appears later than this has another cause, such as a power cut.
 const LATE_APPLICATION_WINDOW_MS = 5 * MINUTE_MS;
@@ -46,7 +47,10 @@ function isConfirmation(device: DeviceSnapshot, command: Command, change: StateC
   return command.action === 'on' || !device.speedControl || current.runSpeedPct === command.value;
 }
 
-function startOverride(device: DeviceSnapshot, command: Command, nowMs: number): DeviceSnapshot {
+/** An applied manual command starts the override. A program ends that of a fan which it has restarted. */
+function updateOverride(device: DeviceSnapshot, command: Command, nowMs: number): DeviceSnapshot {
+  if (command.source === 'program') return device.type === 'fan' ? { ...device, ...NO_OVERRIDE } : device;
+  if (device.maintenanceLock !== null || command.id === device.lockStopId) return device;
   const valveCloseAtMs = device.valveCloseAt === null ? 0 : Date.parse(device.valveCloseAt);
   const overrideUntil = formatTimestamp(Math.max(nowMs + OVERRIDE_DURATION_MS, valveCloseAtMs));
   return { ...device, overrideUntil, overrideByName: command.issuedByName };
@@ -64,13 +68,13 @@ function recordAppliedCommand(device: DeviceSnapshot, command: Command, nowMs: n
     valveCloseAt: endsValveRun ? formatTimestamp(nowMs) : device.valveCloseAt,
     maintenanceLock: device.maintenanceLock && { ...device.maintenanceLock, stopConfirmed: isStop },
   };
-  const pausesPrograms = command.source !== 'program' && device.maintenanceLock === null;
-  return pausesPrograms ? startOverride(updatedDevice, command, nowMs) : updatedDevice;
+  return updateOverride(updatedDevice, command, nowMs);
 }
 
 function recordUnappliedCommand(device: DeviceSnapshot, command: Command): CommandTransition {
   const programFailureCount = device.programFailureCount + (command.source === 'program' ? 1 : 0);
-  const timedOutCommand = command.status === 'timeout' ? command : null;
+  // A later `on: false` does not prove that the controller received a lock's stop, so that one is repeated instead.
+  const timedOutCommand = command.status === 'timeout' && command.id !== device.lockStopId ? command : null;
   return { device: { ...device, pendingCommand: null, timedOutCommand, programFailureCount }, command };
 }
 

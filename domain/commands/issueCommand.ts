@@ -1,5 +1,6 @@
 import type { DeviceSnapshot } from '../devices/deviceSnapshot';
 import { isOnline } from '../devices/deviceState';
+import { getFreshness } from '../devices/freshness';
 import { DomainError } from '../errors';
 import { MAX_VALVE_RUN_MIN } from '../schemas/command';
 import type { Command, CommandAction, CommandRequest, CommandSource } from '../schemas/command';
@@ -21,6 +22,8 @@ export interface CommandInput {
   source: CommandSource;
   /** The user or the program. */
   issuer: { id: string; name: string } | null;
+  /** The stop of a maintenance lock, which is unconfirmed until this command is acked. */
+  isLockStop?: boolean;
 }
 
 interface IssueOptions {
@@ -67,6 +70,23 @@ function calculateValveCloseAt(device: DeviceSnapshot, command: Command): string
   return formatTimestamp(Date.parse(command.dispatchAt) + command.value * MINUTE_MS);
 }
 
+function recordLockStop(device: DeviceSnapshot, command: Command): DeviceSnapshot {
+  const maintenanceLock = device.maintenanceLock && { ...device.maintenanceLock, stopConfirmed: false };
+  return { ...device, maintenanceLock, lockStopId: command.id };
+}
+
+function recordPendingCommand(device: DeviceSnapshot, command: Command): DeviceSnapshot {
+  const valveCloseAt = calculateValveCloseAt(device, command);
+  return { ...device, pendingCommand: command, timedOutCommand: null, valveCloseAt };
+}
+
+/** A controller that reports but is disconnected in every cycle raises no offline alarm, so its failures count. */
+function recordUnsentCommand(device: DeviceSnapshot, command: Command, nowMs: number): DeviceSnapshot {
+  const isReporting = device.reported !== null && getFreshness(device.reported.updatedAtMs, nowMs) === 'fresh';
+  const programFailureCount = device.programFailureCount + (isReporting && command.source === 'program' ? 1 : 0);
+  return { ...device, pendingCommand: null, programFailureCount };
+}
+
 /**
  * Creates a pending command, or a failed one for a locked or unreachable device, and supersedes an older one.
  * Throws for an action that the device type does not have, and for a user's start of a locked device.
@@ -98,17 +118,12 @@ export function issueCommand(
   const supersededCommand: Command | undefined = device.pendingCommand
     ? { ...device.pendingCommand, status: 'failed', failureReason: 'superseded' }
     : undefined;
-  if (failureReason !== null) return { device: { ...device, pendingCommand: null }, command, supersededCommand };
-
-  const { maintenanceLock, reported } = device;
+  const updatedDevice =
+    failureReason === null
+      ? recordPendingCommand(device, command)
+      : recordUnsentCommand(device, command, options.nowMs);
   return {
-    device: {
-      ...device,
-      pendingCommand: command,
-      timedOutCommand: null,
-      valveCloseAt: calculateValveCloseAt(device, command),
-      maintenanceLock: maintenanceLock && reported?.on ? { ...maintenanceLock, stopConfirmed: false } : maintenanceLock,
-    },
+    device: input.isLockStop ? recordLockStop(updatedDevice, command) : updatedDevice,
     command,
     supersededCommand,
   };

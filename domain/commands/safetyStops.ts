@@ -1,17 +1,26 @@
 import type { DeviceSnapshot, MaintenanceLock } from '../devices/deviceSnapshot';
 import { isOnline } from '../devices/deviceState';
 import { getValveDeadlineMs } from '../devices/faults';
+import type { StateChange } from './commandLifecycle';
 import type { CommandInput } from './issueCommand';
 
 /** The source is `user`, so that a gateway's fallback never starts the device either. */
 export function createLockStop(lock: MaintenanceLock): CommandInput {
-  return { request: { action: 'off' }, source: 'user', issuer: { id: lock.lockedBy, name: lock.lockedByName } };
+  const issuer = { id: lock.lockedBy, name: lock.lockedByName };
+  return { request: { action: 'off' }, source: 'user', issuer, isLockStop: true };
 }
 
-/** A locked device is stopped again while it reports on or has not confirmed a stop. */
-export function requiresLockStop({ maintenanceLock, pendingCommand, reported }: DeviceSnapshot): boolean {
+/**
+ * A locked device is stopped again while it reports on or has not confirmed a stop,
+ * and after an offline period, in which its controller may have been reinstalled.
+ */
+export function requiresLockStop(
+  { maintenanceLock, pendingCommand }: DeviceSnapshot,
+  { previous, current }: StateChange,
+): boolean {
   if (maintenanceLock === null || pendingCommand !== null) return false;
-  return reported?.on === true || !maintenanceLock.stopConfirmed;
+  const wasOffline = current.onlineSinceMs !== previous?.onlineSinceMs;
+  return current.on === true || !maintenanceLock.stopConfirmed || wasOffline;
 }
 
 /** A valve that is open at or after its deadline is closed by the server. */

@@ -10,7 +10,7 @@ const BARNS = [
 ];
 
 function createDevice(type, state, barnId = 'cattle-1') {
-  return { type, barnId, state: { fault: null, updatedAt: NOW, ...state } };
+  return { type, barnId, state: { online: true, fault: null, updatedAt: NOW, ...state } };
 }
 
 function calculateFigures(...devices) {

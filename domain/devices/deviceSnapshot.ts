@@ -19,6 +19,8 @@ export interface DeviceControl {
   overrideByName: string | null;
   valveCloseAt: string | null;
   maintenanceLock: MaintenanceLock | null;
+  /** The latest stop command of a maintenance lock. It starts no override, even if it is acked after the unlock. */
+  lockStopId: string | null;
   /** The source of the last applied command that set the device running; null after an applied stop. */
   startedBy: CommandSource | null;
   /** Consecutive program commands that failed or timed out while the device was online. */
@@ -39,6 +41,7 @@ export function extractDeviceControl(source: Partial<DeviceControl>): DeviceCont
     overrideByName: source.overrideByName ?? null,
     valveCloseAt: source.valveCloseAt ?? null,
     maintenanceLock: source.maintenanceLock ?? null,
+    lockStopId: source.lockStopId ?? null,
     startedBy: source.startedBy ?? null,
     programFailureCount: source.programFailureCount ?? 0,
   };

@@ -2,12 +2,12 @@ import type { Device, DeviceState } from '../schemas/device';
 import { formatTimestamp } from '../time';
 import type { DeviceSnapshot } from './deviceSnapshot';
 import { estimatePowerW, estimateRpm } from './estimates';
-import { deriveFault } from './faults';
-import { getFreshness } from './freshness';
+import { deriveFault, selectFault } from './faults';
+import { isExpired } from './freshness';
 import type { ReportedState } from './reportedState';
 
 export function isOnline({ reported }: Pick<DeviceSnapshot, 'reported'>, nowMs: number): boolean {
-  return reported !== null && getFreshness(reported.updatedAtMs, nowMs) !== 'offline';
+  return reported !== null && !isExpired(reported.updatedAtMs, nowMs);
 }
 
 export function isOverridden({ overrideUntil }: Pick<Device, 'overrideUntil'>, nowMs: number): boolean {
@@ -39,7 +39,7 @@ export function convertReportedState(device: DeviceSnapshot, reported: ReportedS
     tempC: reported.tempC?.value ?? null,
     humidityPct: reported.humidityPct?.value ?? null,
     // The faults of an offline device are those that it had at its last report.
-    fault: reported.fault ?? deriveFault(device, reported, online ? nowMs : reported.updatedAtMs),
+    fault: selectFault(reported.fault, deriveFault(device, reported, online ? nowMs : reported.updatedAtMs)),
     updatedAt: formatTimestamp(reported.updatedAtMs),
   };
 }
@@ -50,7 +50,7 @@ export function deriveDeviceState(device: DeviceSnapshot, nowMs: number): Device
 
 /** Converts a snapshot to the API record. */
 export function deriveDevice(device: DeviceSnapshot, nowMs: number): Device {
-  const { reported, timedOutCommand, startedBy, programFailureCount, ...record } = device;
+  const { reported, timedOutCommand, lockStopId, startedBy, programFailureCount, ...record } = device;
   const overridden = isOverridden(device, nowMs);
   return {
     ...record,

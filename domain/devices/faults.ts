@@ -8,8 +8,17 @@ const VALVE_CLOSE_DELAY_MS = MINUTE_MS;
 const NOT_RESPONDING_FAILURE_COUNT = 3;
 
 /** Faults that the server derives. Any other `fault` value is a controller's own text. */
-export const DERIVED_FAULTS = ['invalidReading', 'stalled', 'valveCloseTimeout', 'notResponding'] as const;
+const DERIVED_FAULTS = ['invalidReading', 'stalled', 'valveCloseTimeout', 'notResponding'] as const;
 export type DerivedFault = (typeof DERIVED_FAULTS)[number];
+
+export function isDerivedFault(fault: string | undefined): fault is DerivedFault {
+  return DERIVED_FAULTS.some((code) => code === fault);
+}
+
+/** The controller's own text is the more specific fault, but it must not hide an open valve. */
+export function selectFault(reportedFault: string | null, derivedFault: DerivedFault | null): string | null {
+  return derivedFault === 'valveCloseTimeout' ? derivedFault : (reportedFault ?? derivedFault);
+}
 
 function hasInvalidReading(reported: ReportedState, nowMs: number): boolean {
   return nowMs - (reported.tempC?.measuredAtMs ?? reported.onlineSinceMs) >= INVALID_READING_DELAY_MS;

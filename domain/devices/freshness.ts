@@ -13,3 +13,8 @@ export function getFreshness(updatedAtMs: number, nowMs: number): Freshness {
   if (ageMs >= OFFLINE_THRESHOLD_MS) return 'offline';
   return ageMs >= STALE_THRESHOLD_MS ? 'stale' : 'fresh';
 }
+
+/** A server timestamp far in the future is from before a backward clock step, so its age is unknown and it expires too. */
+export function isExpired(receivedAtMs: number, nowMs: number): boolean {
+  return Math.abs(nowMs - receivedAtMs) >= OFFLINE_THRESHOLD_MS;
+}

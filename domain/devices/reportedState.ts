@@ -1,5 +1,5 @@
 import type { Report } from '../schemas/nativeProtocol';
-import { getFreshness, OFFLINE_THRESHOLD_MS } from './freshness';
+import { isExpired } from './freshness';
 
 export const HIGH_TEMP_THRESHOLD_C = 35;
 
@@ -34,7 +34,7 @@ function updateMeasurement(
 ): Measurement | null {
   if (typeof value === 'number') return { value, measuredAtMs: nowMs };
   // A value that the device no longer sends expires, so that it is never shown as current.
-  return previous && nowMs - previous.measuredAtMs < OFFLINE_THRESHOLD_MS ? previous : null;
+  return previous && !isExpired(previous.measuredAtMs, nowMs) ? previous : null;
 }
 
 /** Speed 0 means off, and a report with only a speed above 0 means on. */
@@ -53,7 +53,7 @@ export function isErrorOnlyReport({ error, on, speedPct, rpm, powerW, tempC, hum
 /** Applies a sanitized live report, received at `nowMs`, as a partial update. */
 export function applyReport(previous: ReportedState | null, report: Report, nowMs: number): ReportedState {
   // Nothing is known about an offline period, so no condition continues through one.
-  const recent = previous && getFreshness(previous.updatedAtMs, nowMs) !== 'offline' ? previous : null;
+  const recent = previous && !isExpired(previous.updatedAtMs, nowMs) ? previous : null;
   const on = resolveSwitchState(previous, report);
   const hasSwitched = typeof previous?.on === 'boolean' && previous.on !== on;
   const rpm = updateMeasurement(previous?.rpm, report.rpm, nowMs);

@@ -20,12 +20,16 @@ export function getValveIds({ sprinkler }: Pick<ProgramDefinition, 'sprinkler'>)
   return sprinkler === null ? [] : [sprinkler.deviceId, ...(sprinkler.additionalDeviceIds ?? [])];
 }
 
-/** A program leaves alone a device that is offline, locked, overridden or waiting for a manual command. */
+/** A manually started fan that is off again, as after a power cut, has no manual setting left to protect. */
+function hasLostManualStart({ type, startedBy, reported }: DeviceSnapshot): boolean {
+  return type === 'fan' && (startedBy === 'user' || startedBy === 'group') && reported?.on === false;
+}
+
+/** A program skips a device that is offline, locked, overridden or waiting for a manual command. */
 export function isAvailableToProgram(device: DeviceSnapshot, nowMs: number): boolean {
   const hasManualCommand = device.pendingCommand !== null && device.pendingCommand.source !== 'program';
-  return (
-    isOnline(device, nowMs) && device.maintenanceLock === null && !hasManualCommand && !isOverridden(device, nowMs)
-  );
+  const hasOverride = isOverridden(device, nowMs) && !hasLostManualStart(device);
+  return isOnline(device, nowMs) && device.maintenanceLock === null && !hasManualCommand && !hasOverride;
 }
 
 /** Uses the pending command, or else the last applied one. */

@@ -29,9 +29,15 @@ export interface SimulatedCycle extends ProgramEvaluation {
   powerW: number;
 }
 
-/** A simulated device never goes offline. */
 function applySimulatedReport(device: DeviceSnapshot, report: Report, timeMs: number): DeviceSnapshot {
-  return { ...device, reported: { ...applyReport(device.reported, report, timeMs), updatedAtMs: Infinity } };
+  return { ...device, reported: applyReport(device.reported, report, timeMs) };
+}
+
+/** Keeps the simulated devices online. It mutates them, because a copy per device and cycle would dominate the run time. */
+function refreshReportTimes(devices: DeviceSnapshot[], timeMs: number): void {
+  for (const { reported } of devices) {
+    if (reported) reported.updatedAtMs = timeMs;
+  }
 }
 
 /** The state is unknown, so the first cycle commands every fan. Only the maintenance lock carries over. */
@@ -89,6 +95,7 @@ export function simulateProgram(program: ProgramDefinition, input: SimulationInp
   for (const [cycleIndex, inputC] of inputsC.entries()) {
     const timeMs = startMs + cycleIndex * CONTROL_INTERVAL_MS;
     valves = valves.map((valve) => closeFinishedValve(valve, timeMs));
+    refreshReportTimes([...fans, ...valves], timeMs);
     const decision = evaluateProgram(program, { fans, valves, inputC, memory, timezone, nowMs: timeMs });
     memory = decision.memory;
     fans = applyCommands(fans, decision.commands, timeMs);

@@ -24,6 +24,7 @@ export function createDeviceSnapshot(overrides: Partial<DeviceSnapshot> = {}): D
     overrideByName: null,
     valveCloseAt: null,
     maintenanceLock: null,
+    lockStopId: null,
     timedOutCommand: null,
     startedBy: null,
     programFailureCount: 0,

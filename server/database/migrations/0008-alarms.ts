@@ -18,6 +18,7 @@ export const ALARMS_SQL = `
   CREATE UNIQUE INDEX alarms_one_active_per_subject_and_kind
     ON alarms (company_id, coalesce(device_id, program_id, barn_id), kind) WHERE cleared_at IS NULL;
   CREATE INDEX ON alarms (company_id, raised_at);
+  CREATE INDEX ON alarms (company_id, (cleared_at IS NOT NULL AND ack_at IS NOT NULL), raised_at DESC);
   CREATE INDEX alarms_unacknowledged ON alarms (company_id, raised_at) WHERE ack_at IS NULL;
   CREATE INDEX alarms_heat_stress_mails ON alarms (barn_id, mailed_at) WHERE kind = 'heatStress';
 

@@ -1,4 +1,4 @@
-import { DERIVED_FAULTS } from '@fanstead/domain/devices/faults';
+import { isDerivedFault } from '@fanstead/domain/devices/faults';
 import { LOCALES } from '@fanstead/domain/locales';
 import type { Alarm } from '@fanstead/domain/schemas/alarm';
 import type { Language, TempUnit } from '@fanstead/domain/schemas/common';
@@ -38,7 +38,7 @@ export function formatAlarmMessage({ kind, params }: Pick<Alarm, 'kind' | 'param
   const { fault = '' } = params;
   return t(`kinds.${kind}`, {
     subjectName: params.subjectName,
-    fault: DERIVED_FAULTS.some((code) => code === fault) ? t(`faults.${fault}`) : fault,
+    fault: isDerivedFault(fault) ? t(`faults.${fault}`) : fault,
     temp: formatTemperature(params.tempC),
     threshold: formatTemperature(params.thresholdC),
     thi: formatThi(params.thi),

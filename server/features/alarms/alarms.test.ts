@@ -122,6 +122,20 @@ describe('fault alarm', () => {
     expect(await getAlarms()).toMatchObject([{ params: { fault: 'notResponding' } }]);
   });
 
+  it('is raised again when a valve with an acknowledged fault stays open', async () => {
+    const valve = await farm.addDevice({ type: 'sprinkler' }, { on: true, fault: 'low pressure' });
+    await runCycle();
+    await farm.admin.api.post(`/alarms/${(await getAlarms())[0].id}/acknowledge`);
+
+    await keepReporting(valve, { on: true }, MINUTE_MS);
+    await runCycle();
+
+    expect(await getAlarms()).toMatchObject([
+      { params: { fault: 'valveCloseTimeout' }, clearedAt: null, ackAt: null },
+      { params: { fault: 'low pressure' }, clearedAt: expect.any(String) },
+    ]);
+  });
+
   it('clears and stays in the history when its device is deleted', async () => {
     const { fan } = await raiseFaultAlarm();
 
@@ -195,6 +209,18 @@ describe('delays', () => {
     await runCycle();
 
     expect(await getAlarms()).toEqual([]);
+  });
+
+  it.each([HOUR_MS, -HOUR_MS])('raises offline 60 s after a clock step of %d ms', async (offsetMs) => {
+    await farm.addDevice({}, { on: true });
+    await server.clock.jump(MINUTE_MS);
+
+    server.clock.stepTime(offsetMs);
+
+    await runCycle();
+    expect(await getActiveKinds()).toEqual([]);
+    await server.clock.jump(MINUTE_MS);
+    expect(await getActiveKinds()).toEqual(['offline']);
   });
 
   it('raises offline and programInputUnavailable 60 s after a long restart', async () => {
@@ -292,6 +318,16 @@ describe('list', () => {
 
     expect(secondPage).toHaveLength(3);
     expect([...firstPage, ...secondPage]).toEqual(await getAlarms());
+  });
+
+  it('lists an active alarm before a newer resolved one', async () => {
+    await raiseFaultAlarm('Active');
+    const { fan, alarm } = await raiseFaultAlarm('Resolved');
+    await farm.admin.api.post(`/alarms/${alarm.id}/acknowledge`);
+    await farm.controller.sendReport(fan, { fault: null });
+    await runCycle();
+
+    expect(await getSubjectNames()).toEqual(['Active', 'Resolved']);
   });
 
   it('filters by status', async () => {

@@ -36,7 +36,7 @@ async function findDeviceIdsToEvaluate(database: Database, nowMs: number): Promi
       AS state ("updatedAtMs" float8, "on" boolean, fault text, "zeroRpmSinceMs" float8) ON true
     WHERE type = 'sensor'
       OR reported IS NULL
-      OR "updatedAtMs" <= ${nowMs - OFFLINE_THRESHOLD_MS}
+      OR abs(${nowMs} - "updatedAtMs") >= ${OFFLINE_THRESHOLD_MS}
       OR fault IS NOT NULL
       OR "zeroRpmSinceMs" IS NOT NULL
       OR (type = 'sprinkler' AND "on")

@@ -10,10 +10,11 @@ const CONDITION_BY_STATUS: Record<AlarmStatus, RawBuilder<boolean>> = {
   resolved: sql`cleared_at IS NOT NULL AND ack_at IS NOT NULL`,
 };
 
-/** Returns one page, newest first. */
+/** Returns one page: the uncleared or unacknowledged alarms and then the resolved ones, each newest first. */
 export function findAlarms(database: Database, companyId: string, filter: AlarmQuery): Promise<AlarmRow[]> {
   let query = database.selectFrom('alarms').selectAll().where('companyId', '=', companyId);
   if (filter.status) query = query.where(CONDITION_BY_STATUS[filter.status]);
+  else query = query.orderBy(CONDITION_BY_STATUS.resolved);
   if (filter.kind) query = query.where('kind', '=', filter.kind);
   if (filter.barnId) query = query.where('barnId', '=', filter.barnId);
   if (filter.createdBefore) query = query.where('raisedAt', '<', filter.createdBefore);

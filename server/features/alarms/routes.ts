@@ -26,7 +26,7 @@ export function registerAlarmRoutes(app: HttpServer, context: ServerContext): vo
     {
       config: { permission: 'read' },
       schema: {
-        summary: 'List alarms, newest first; `createdBefore` takes the last `raisedAt` of the previous page',
+        summary: 'List the uncleared or unacknowledged alarms and then the history, each newest first',
         querystring: alarmQuerySchema,
         response: { 200: alarmSchema.array() },
       },

@@ -30,6 +30,12 @@ function getRemainingMs(timestamp) {
   return Date.parse(timestamp) - server.clock.getTimeMs();
 }
 
+async function disconnectController() {
+  await farm.controller.client.endAsync();
+  const { controllerConnections } = server.context;
+  await expect.poll(() => controllerConnections.getStatus(farm.controller.credential.id).connected).toBe(false);
+}
+
 function sendGroupCommand(devices, action) {
   const orders = devices.map(({ id }) => ({ deviceId: id, request: { action }, source: 'group', issuer: null }));
   return server.context.dispatcher.issueCommands(farm.companyId, orders);
@@ -86,9 +92,7 @@ describe('command lifecycle', () => {
   });
 
   it('fails at once while the controller is disconnected and does not send the command later', async () => {
-    await farm.controller.client.endAsync();
-    const { controllerConnections } = server.context;
-    await expect.poll(() => controllerConnections.getStatus(farm.controller.credential.id).connected).toBe(false);
+    await disconnectController();
 
     const command = await sendCommand(fan, { action: 'on' });
     await farm.controller.reconnect();
@@ -234,6 +238,46 @@ describe('maintenance lock', () => {
     expect((await getDevice(fan)).maintenanceLock.stopConfirmed).toBe(false);
   });
 
+  it('repeats a timed-out stop, because the controller may not have received it', async () => {
+    await farm.controller.takeCommands();
+    await server.clock.jump(10_000);
+
+    await farm.controller.sendReport(fan, { on: false });
+
+    expect(await farm.controller.takeCommands()).toMatchObject([{ action: 'off', source: 'user' }]);
+  });
+
+  it('repeats the stop when the fan is online again', async () => {
+    await farm.controller.acknowledgeCommands();
+    await server.clock.jump(300_000);
+
+    await farm.controller.sendReport(fan, { on: false });
+
+    expect(await farm.controller.takeCommands()).toMatchObject([{ action: 'off', source: 'user' }]);
+  });
+
+  it('starts no override when the stop is acknowledged after the unlock', async () => {
+    await farm.admin.api.delete(`/devices/${fan.id}/maintenance-lock`);
+
+    await farm.controller.acknowledgeCommands();
+
+    expect((await getDevice(fan)).overrideUntil).toBeNull();
+  });
+
+  it('stops a fan that applies a timed-out start after it was locked without a connection', async () => {
+    const slowFan = await farm.addDevice({}, { on: false });
+    await sendCommand(slowFan, { action: 'on' });
+    await farm.controller.takeCommands();
+    await disconnectController();
+    await server.clock.jump(10_000);
+    await farm.admin.api.put(`/devices/${slowFan.id}/maintenance-lock`, { note: 'Belt change' });
+    await farm.controller.reconnect();
+
+    await farm.controller.sendReport(slowFan, { on: true });
+
+    expect(await farm.controller.takeCommands()).toMatchObject([{ action: 'off' }]);
+  });
+
   it('accepts a start after the unlock', async () => {
     await farm.admin.api.delete(`/devices/${fan.id}/maintenance-lock`);
 
@@ -264,6 +308,17 @@ describe('staggered relay starts', () => {
     await server.clock.advance(499);
     expect(await farm.controller.takeCommands()).toMatchObject([{ hardwareId: 'relay-1' }]);
     await server.clock.advance(1);
+    expect(await farm.controller.takeCommands()).toMatchObject([{ hardwareId: 'relay-2' }]);
+  });
+
+  it('dispatches a start at once after the clock was set back', async () => {
+    await sendGroupCommand([relayFans[0]], 'on');
+    await farm.controller.acknowledgeCommands();
+    server.clock.stepTime(-3_600_000);
+    await farm.controller.sendReport(relayFans[1], { on: false });
+
+    await sendGroupCommand([relayFans[1]], 'on');
+
     expect(await farm.controller.takeCommands()).toMatchObject([{ hardwareId: 'relay-2' }]);
   });
 

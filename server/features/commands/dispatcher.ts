@@ -50,8 +50,9 @@ export interface Dispatcher {
   close(): Promise<void>;
 }
 
-function affectsCommands({ device, receivedAtMs }: DeviceStateChange): boolean {
-  return findUnconfirmedCommand(device, receivedAtMs) !== null || requiresLockStop(device);
+function affectsCommands(stateChange: DeviceStateChange): boolean {
+  const { device, receivedAtMs } = stateChange;
+  return findUnconfirmedCommand(device, receivedAtMs) !== null || requiresLockStop(device, stateChange);
 }
 
 export function createDispatcher(context: Omit<ServerContext, 'dispatcher'>): Dispatcher {
@@ -92,7 +93,7 @@ export function createDispatcher(context: Omit<ServerContext, 'dispatcher'>): Di
     const isControllerConnected =
       device.controllerId !== null && controllerConnections.getStatus(device.controllerId).connected;
     const transition = issueCommand(device, input, { id: randomUUID(), nowMs, dispatchAtMs, isControllerConnected });
-    if (isStaggered && transition.command.status === 'pending') relayStarts.addStart(device, dispatchAtMs);
+    if (isStaggered && transition.command.status === 'pending') relayStarts.addStart(device, dispatchAtMs, nowMs);
     changes.addTransition(transition);
     return transition.command;
   }
@@ -141,8 +142,10 @@ export function createDispatcher(context: Omit<ServerContext, 'dispatcher'>): Di
     const transition = resolveCommand(device, stateChange);
     changes.addTransition(transition);
     // A report that fails a stop does not trigger the next one, or a refusing device would cause a loop.
-    if (transition || !device.maintenanceLock || !requiresLockStop(device)) return [];
-    return [addCommand(changes, device, createLockStop(device.maintenanceLock))];
+    if (transition?.command?.status === 'failed') return [];
+    const updatedDevice = transition?.device ?? device;
+    if (!updatedDevice.maintenanceLock || !requiresLockStop(updatedDevice, stateChange)) return [];
+    return [addCommand(changes, updatedDevice, createLockStop(updatedDevice.maintenanceLock))];
   }
 
   return {

@@ -3,13 +3,14 @@ import type { DeviceSnapshot } from '@fanstead/domain/devices/deviceSnapshot';
 
 interface RelayStart {
   deviceId: string;
+  scheduledAtMs: number;
   startAtMs: number;
 }
 
 /** The recent and the waiting relay starts of each barn. */
 interface RelayStartSchedule {
   getNextStartMs(barnId: string, nowMs: number): number;
-  addStart(device: DeviceSnapshot, startAtMs: number): void;
+  addStart(device: DeviceSnapshot, startAtMs: number, nowMs: number): void;
   cancelWaitingStart(device: DeviceSnapshot, nowMs: number): void;
 }
 
@@ -18,11 +19,13 @@ export function createRelayStartSchedule(): RelayStartSchedule {
   return {
     getNextStartMs(barnId, nowMs) {
       const lastStart = startsByBarnId.get(barnId)?.at(-1);
-      return lastStart ? Math.max(nowMs, lastStart.startAtMs + RELAY_START_INTERVAL_MS) : nowMs;
+      // A start from before a backward clock step would delay every later one by the size of the step.
+      if (lastStart === undefined || lastStart.scheduledAtMs > nowMs) return nowMs;
+      return Math.max(nowMs, lastStart.startAtMs + RELAY_START_INTERVAL_MS);
     },
-    addStart({ id, barnId }, startAtMs) {
+    addStart({ id, barnId }, startAtMs, nowMs) {
       const otherStarts = startsByBarnId.get(barnId)?.filter(({ deviceId }) => deviceId !== id) ?? [];
-      startsByBarnId.set(barnId, [...otherStarts, { deviceId: id, startAtMs }]);
+      startsByBarnId.set(barnId, [...otherStarts, { deviceId: id, scheduledAtMs: nowMs, startAtMs }]);
     },
     cancelWaitingStart({ id, barnId }, nowMs) {
       const starts = startsByBarnId.get(barnId) ?? [];

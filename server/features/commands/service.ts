@@ -1,5 +1,6 @@
+import { NO_OVERRIDE } from '@fanstead/domain/commands/commandLifecycle';
 import { createLockStop } from '@fanstead/domain/commands/safetyStops';
-import type { MaintenanceLock } from '@fanstead/domain/devices/deviceSnapshot';
+import type { DeviceSnapshot, MaintenanceLock } from '@fanstead/domain/devices/deviceSnapshot';
 import { deriveDevice } from '@fanstead/domain/devices/deviceState';
 import { requireRecord } from '@fanstead/domain/errors';
 import type { Command, CommandRequest } from '@fanstead/domain/schemas/command';
@@ -8,8 +9,7 @@ import { formatTimestamp } from '@fanstead/domain/time';
 import type { ServerContext } from '../../context';
 import type { Caller } from '../auth/caller';
 import { runControlCycle } from '../programs/controlCycle';
-
-const NO_OVERRIDE = { overrideUntil: null, overrideByName: null };
+import type { CommandOrder } from './dispatcher';
 
 export async function sendUserCommand(
   { dispatcher }: ServerContext,
@@ -65,4 +65,24 @@ export async function unlockDevice(
     await dispatcher.updateControl(companyId, deviceId, { maintenanceLock: null }),
     clock.getTimeMs(),
   );
+}
+
+/** Stops the locked ones of `devices` again, for a unit or controller that has not received their stop. */
+export async function repeatLockStops(
+  { dispatcher }: ServerContext,
+  companyId: string,
+  devices: DeviceSnapshot[],
+): Promise<void> {
+  const orders = devices.flatMap(({ id: deviceId, maintenanceLock }): CommandOrder[] =>
+    maintenanceLock
+      ? [{ ...createLockStop(maintenanceLock), deviceId, precondition: (device) => device.maintenanceLock !== null }]
+      : [],
+  );
+  await dispatcher.issueCommands(companyId, orders);
+}
+
+/** The command results of a replaced unit do not apply to its successor. */
+export async function resetCommandResults(context: ServerContext, companyId: string, deviceId: string): Promise<void> {
+  const control = { timedOutCommand: null, programFailureCount: 0 };
+  await repeatLockStops(context, companyId, [await context.dispatcher.updateControl(companyId, deviceId, control)]);
 }

@@ -4,6 +4,8 @@ import { formatTimestamp } from '@fanstead/domain/time';
 import type { ServerContext } from '../../context';
 import { hashSecret } from '../../secrets';
 import { changeRecords } from '../changeRecords';
+import { repeatLockStops } from '../commands/service';
+import { findDeviceSnapshots } from '../devices/snapshotRepository';
 import { generatePassword, generateUsername } from './credentials';
 import { deleteControllerRow, findControllerRows, insertControllerRow, updateControllerRow } from './repository';
 import type { ControllerRow } from './repository';
@@ -72,4 +74,8 @@ export async function deleteController(context: ServerContext, companyId: string
     deleteControllerRow(transaction, companyId, id),
   );
   context.controllerConnections.disconnectController(id);
+  const devices = await findDeviceSnapshots(context.database, companyId);
+  const unassignedDevices = devices.filter(({ controllerId }) => controllerId === null);
+  // These stops fail, which leaves them unconfirmed, so the next controller that reports a device receives one.
+  await repeatLockStops(context, companyId, unassignedDevices);
 }

@@ -153,6 +153,17 @@ describe('manual control', () => {
     expect(await acknowledgeCommands()).toEqual(['fan setSpeed 50']);
   });
 
+  it('ends the override of a manually started fan that restarts as off', async () => {
+    await startProgram();
+    await api.post(`/devices/${farm.fan.id}/commands`, { action: 'setSpeed', value: 100 });
+    await acknowledgeCommands();
+
+    await runCycles(1, 27, { on: false });
+
+    expect(await acknowledgeCommands()).toEqual(['fan setSpeed 50']);
+    expect((await api.get(`/devices/${farm.fan.id}`)).body.overrideUntil).toBeNull();
+  });
+
   it('starts a locked fan only after the unlock', async () => {
     await startProgram();
     await api.put(`/devices/${farm.fan.id}/maintenance-lock`, { note: 'Belt' });
