@@ -12,7 +12,7 @@ export const deviceRequestSchema = z.object({
   type: deviceTypeSchema,
   name: nameSchema,
   hardwareId: hardwareIdSchema,
-  /** Absent: the controller that currently reports `hardwareId`, else the first that does. */
+  /** Absent: the controller that last reported `hardwareId`, else the first that does. */
   controllerId: idSchema.nullish(),
   /** null also removes the position. Absent with a position: the current floor, else the barn's first. */
   floorId: idSchema.nullish(),
@@ -21,11 +21,11 @@ export const deviceRequestSchema = z.object({
   ratedPowerW: z.int().min(1).max(100_000).nullish(),
   maxRpm: z.int().min(1).max(10_000).nullish(),
   /** Absent: as the controller reports it, else true. */
-  speedControl: z.boolean().optional(),
+  speedControl: z.boolean().nullish(),
 });
 export type DeviceRequest = z.infer<typeof deviceRequestSchema>;
 
-/** `type` cannot change. A new `hardwareId` or `controllerId` means a replaced unit and discards the reported state. */
+/** `type` cannot change. A new `hardwareId` or `controllerId` means a replaced unit and replaces the reported state. */
 export const deviceUpdateSchema = deviceRequestSchema.partial();
 export type DeviceUpdate = z.infer<typeof deviceUpdateSchema>;
 

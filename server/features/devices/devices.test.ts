@@ -1,3 +1,4 @@
+import { formatTimestamp } from '@fanstead/domain/time';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createBarn, createCredential } from '../../testing/fixtures';
 import { createProgramFarm } from '../../testing/programFarm';
@@ -105,6 +106,47 @@ describe('discovered devices', () => {
     expect(body).toMatchObject({ controllerId: farm.controller.credential.id, speedControl: false });
   });
 
+  it('gives an added device its discovered state with the time of the last report', async () => {
+    const updatedAt = formatTimestamp(server.clock.getTimeMs());
+    await farm.controller.sendReport({ hardwareId: 'fan-1' }, { speedPct: 0, rpm: 20 });
+    await farm.controller.sendReport({ hardwareId: 'fan-1' }, { on: true });
+    await server.clock.jump(1_000);
+
+    const { body } = await api.post('/devices', createRequest(1));
+
+    expect(body.state).toMatchObject({ online: true, on: true, rpm: 20, updatedAt });
+  });
+
+  it('sends a command to an added device before its next report', async () => {
+    await farm.controller.sendReport({ hardwareId: 'fan-1' }, { on: false, speedPct: 40 });
+    const { body: fan } = await api.post('/devices', createRequest(1));
+
+    await api.post(`/devices/${fan.id}/commands`, { action: 'on' });
+
+    expect(await farm.controller.takeCommands()).toMatchObject([{ action: 'on', value: 40 }]);
+  });
+
+  it('does not give an added sensor a temperature that it last sent 5 min before its last report', async () => {
+    await farm.controller.sendReport({ hardwareId: 'probe' }, { tempC: 21 });
+    await server.clock.jump(300_000);
+    await farm.controller.sendReport({ hardwareId: 'probe' }, { tempC: -127 });
+
+    const { body } = await api.post('/devices', createRequest(1, { type: 'sensor', hardwareId: 'probe' }));
+
+    expect(body.state).toMatchObject({ online: true, tempC: null });
+  });
+
+  it('takes the state from the requested one of two controllers', async () => {
+    const otherController = await connectOtherController();
+    await otherController.sendReport({ hardwareId: 'fan-1' }, { on: true });
+    await server.clock.jump(1);
+    await farm.controller.sendReport({ hardwareId: 'fan-1' }, { on: false });
+
+    const { body } = await api.post('/devices', createRequest(1, { controllerId: otherController.credential.id }));
+
+    expect(body.state.on).toBe(true);
+  });
+
   it('applies the next report to the added device instead of listing it', async () => {
     await farm.controller.sendReport({ hardwareId: 'fan-1' }, { on: false });
     await api.post('/devices', createRequest(1));
@@ -164,15 +206,24 @@ describe('editing a device', () => {
     expect(body).toMatchObject({ hardwareId: 'replacement', controllerId: null, state: null });
   });
 
-  it('stops a running replacement unit of a locked fan', async () => {
+  it('takes the controller, speedControl and state of a discovered replacement unit', async () => {
     const fan = await farm.addDevice({}, { on: false });
-    await api.put(`/devices/${fan.id}/maintenance-lock`, { note: 'New motor' });
-    await farm.controller.acknowledgeCommands();
+    const { credential, sendReport } = await connectOtherController();
+    await sendReport({ hardwareId: 'replacement' }, { speedControl: false, on: true });
+
+    const { body } = await api.patch(`/devices/${fan.id}`, { hardwareId: 'replacement' });
+
+    expect(body).toMatchObject({ controllerId: credential.id, speedControl: false, state: { on: true } });
+  });
+
+  it('does not pass the fault notResponding on to a replacement unit', async () => {
+    const fan = await farm.addDevice({}, { on: false });
+    await server.context.dispatcher.updateControl(farm.companyId, fan.id, { programFailureCount: 3 });
 
     await api.patch(`/devices/${fan.id}`, { hardwareId: 'replacement' });
-    await farm.controller.sendReport({ hardwareId: 'replacement' }, { on: true });
+    await farm.controller.sendReport({ hardwareId: 'replacement' }, { on: false });
 
-    expect(await farm.controller.takeCommands()).toMatchObject([{ hardwareId: 'replacement', action: 'off' }]);
+    expect((await getBody(`/devices/${fan.id}`)).state.fault).toBeNull();
   });
 
   it.each([
@@ -184,6 +235,41 @@ describe('editing a device', () => {
     const fan = await farm.addDevice();
 
     expect((await api.patch(`/devices/${fan.id}`, update)).body.code).toBe(code);
+  });
+});
+
+describe('replacing the hardware of a locked fan', () => {
+  let fan;
+
+  beforeEach(async () => {
+    fan = await farm.addDevice({}, { on: false });
+    await api.put(`/devices/${fan.id}/maintenance-lock`, { note: 'New motor' });
+    await farm.controller.acknowledgeCommands();
+  });
+
+  it.each([true, false])('sends the stop to a new unit that reports on: %s', async (on) => {
+    await api.patch(`/devices/${fan.id}`, { hardwareId: 'replacement' });
+    await farm.controller.sendReport({ hardwareId: 'replacement' }, { on });
+
+    expect(await farm.controller.takeCommands()).toMatchObject([{ hardwareId: 'replacement', action: 'off' }]);
+  });
+
+  it('sends the stop to a discovered unit at once', async () => {
+    await farm.controller.sendReport({ hardwareId: 'replacement' }, { on: false });
+
+    const { body } = await api.patch(`/devices/${fan.id}`, { hardwareId: 'replacement' });
+
+    expect(body.maintenanceLock.stopConfirmed).toBe(false);
+    expect(await farm.controller.takeCommands()).toMatchObject([{ hardwareId: 'replacement', action: 'off' }]);
+  });
+
+  it('sends the stop to the successor of a deleted controller', async () => {
+    await api.delete(`/controllers/${farm.controller.credential.id}`);
+    const otherController = await connectOtherController();
+
+    await otherController.sendReport(fan, { on: false });
+
+    expect(await otherController.takeCommands()).toMatchObject([{ action: 'off', source: 'user' }]);
   });
 });
 

@@ -1,3 +1,4 @@
+import type { DeviceSnapshot } from '@fanstead/domain/devices/deviceSnapshot';
 import type { DevicePosition } from '@fanstead/domain/schemas/deviceSetup';
 import { sql } from 'kysely';
 import type { Insertable, Updateable } from 'kysely';
@@ -19,9 +20,8 @@ export async function findDeviceByHardwareIds(
     .executeTakeFirst();
 }
 
-export async function insertDeviceRows(database: Database, rows: NewDeviceRow[]): Promise<string[]> {
-  const insertedRows = await database.insertInto('devices').values(rows).returning('id').execute();
-  return insertedRows.map(({ id }) => id);
+export async function insertDeviceRows(database: Database, rows: NewDeviceRow[]): Promise<void> {
+  await database.insertInto('devices').values(rows).execute();
 }
 
 export async function updateDeviceRow(
@@ -42,6 +42,23 @@ export async function deleteReportedState(database: Database, companyId: string,
     .deleteFrom('deviceStates')
     .where('companyId', '=', companyId)
     .where('deviceId', '=', deviceId)
+    .execute();
+}
+
+/** Skips the devices without a state. */
+export async function saveReportedStates(
+  database: Database,
+  companyId: string,
+  devices: Pick<DeviceSnapshot, 'id' | 'reported'>[],
+): Promise<void> {
+  const rows = devices.flatMap(({ id: deviceId, reported }) =>
+    reported ? { deviceId, companyId, reported: JSON.stringify(reported) } : [],
+  );
+  if (rows.length === 0) return;
+  await database
+    .insertInto('deviceStates')
+    .values(rows)
+    .onConflict((conflict) => conflict.column('deviceId').doUpdateSet({ reported: sql`excluded.reported` }))
     .execute();
 }
 

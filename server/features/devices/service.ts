@@ -1,27 +1,30 @@
+import { randomUUID } from 'node:crypto';
 import { deriveDevice } from '@fanstead/domain/devices/deviceState';
-import { getFreshness } from '@fanstead/domain/devices/freshness';
 import { DomainError } from '@fanstead/domain/errors';
 import { sortByName } from '@fanstead/domain/names';
 import type { Device } from '@fanstead/domain/schemas/device';
-import type { DeviceRequest, DeviceUpdate, DiscoveredDevice } from '@fanstead/domain/schemas/deviceSetup';
+import type { DeviceRequest, DeviceUpdate } from '@fanstead/domain/schemas/deviceSetup';
 import type { Collection } from '@fanstead/domain/schemas/events';
 import { formatTimestamp } from '@fanstead/domain/time';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { changeRecords } from '../changeRecords';
+import { resetCommandResults } from '../commands/service';
 import { findFloors } from '../floors/repository';
 import { removeFanFromGroups } from '../groups/repository';
 import { assertUnusedByActiveProgram } from '../programs/activeProgramGuards';
-import { deleteDiscoveredDevices, findDiscoveredDevices } from './discoveredDeviceRepository';
+import { deleteDiscoveredDevices, findDiscoveries } from './discoveredDeviceRepository';
 import { createEmptyPlacement, resolvePlacement } from './placement';
 import {
   deleteDeviceRow,
   deleteReportedState,
   findDeviceByHardwareIds,
   insertDeviceRows,
+  saveReportedStates,
   updateDeviceRow,
 } from './repository';
 import { findDeviceSnapshots, getDeviceSnapshot } from './snapshotRepository';
+import { resolveUnit } from './units';
 
 const AFFECTED_COLLECTIONS: Collection[] = ['devices', 'discovered-devices', 'barns', 'groups', 'programs'];
 
@@ -30,19 +33,6 @@ async function assertHardwareIdsUnused(database: Database, companyId: string, ha
   const hardwareId = repeatedId ?? (await findDeviceByHardwareIds(database, companyId, hardwareIds))?.hardwareId;
   if (hardwareId === undefined) return;
   throw new DomainError('duplicateHardwareId', `hardwareId ${hardwareId} belongs to another device`, { hardwareId });
-}
-
-/** Returns the values for the fields that a request omits, from the one controller that currently reports the id. */
-function getDiscoveredDefaults(
-  discoveredDevices: DiscoveredDevice[],
-  hardwareId: string,
-  nowMs: number,
-): Pick<Device, 'controllerId' | 'speedControl'> {
-  const matches = discoveredDevices.filter(
-    (device) => device.hardwareId === hardwareId && getFreshness(Date.parse(device.lastSeenAt), nowMs) !== 'offline',
-  );
-  const match = matches.length === 1 ? matches[0] : undefined;
-  return { controllerId: match?.controllerId ?? null, speedControl: match?.speedControl ?? true };
 }
 
 export async function listDevices(
@@ -68,17 +58,21 @@ export async function createDevices(
   const hardwareIds = requests.map(({ hardwareId }) => hardwareId);
   const ids = await changeRecords(context, companyId, AFFECTED_COLLECTIONS, async (transaction) => {
     const floors = await findFloors(transaction, companyId);
-    const discoveredDevices = await findDiscoveredDevices(transaction, companyId);
-    const rows = requests.map((request) => ({
-      ...getDiscoveredDefaults(discoveredDevices, request.hardwareId, nowMs),
+    const discoveries = await findDiscoveries(transaction, companyId, hardwareIds);
+    const devices = requests.map((request) => ({
       ...request,
+      ...resolveUnit(request, discoveries, nowMs),
       ...resolvePlacement(createEmptyPlacement(request.barnId), request, floors),
+      id: randomUUID(),
       companyId,
       createdAt: formatTimestamp(nowMs),
     }));
+    const rows = devices.map(({ reported, speedControl, ...row }) => ({ ...row, speedControl: speedControl ?? true }));
     await assertHardwareIdsUnused(transaction, companyId, hardwareIds);
     await deleteDiscoveredDevices(transaction, companyId, hardwareIds);
-    return insertDeviceRows(transaction, rows);
+    await insertDeviceRows(transaction, rows);
+    await saveReportedStates(transaction, companyId, devices);
+    return devices.map(({ id }) => id);
   });
   return listDevices(context, companyId, ids);
 }
@@ -92,16 +86,25 @@ async function detachFromBarn(transaction: Database, companyId: string, deviceId
 /** Binds a device to another physical unit. Its history, groups, programs and maintenance lock remain. */
 async function replaceUnit(
   transaction: Database,
-  device: Pick<Device, 'id' | 'companyId' | 'hardwareId'>,
-  { hardwareId = device.hardwareId, controllerId = null }: DeviceUpdate,
+  device: Pick<Device, 'id' | 'companyId' | 'hardwareId' | 'speedControl'>,
+  update: DeviceUpdate,
   nowMs: number,
 ): Promise<void> {
   const { id, companyId } = device;
+  const { hardwareId = device.hardwareId } = update;
   if (hardwareId !== device.hardwareId) await assertHardwareIdsUnused(transaction, companyId, [hardwareId]);
+  const discoveries = await findDiscoveries(transaction, companyId, [hardwareId]);
+  const { controllerId, speedControl, reported } = resolveUnit({ ...update, hardwareId }, discoveries, nowMs);
   await deleteReportedState(transaction, companyId, id);
+  await saveReportedStates(transaction, companyId, [{ id, reported }]);
   await deleteDiscoveredDevices(transaction, companyId, [hardwareId]);
-  // Until the first report, the delay of the offline alarm counts from `createdAt`.
-  await updateDeviceRow(transaction, companyId, id, { hardwareId, controllerId, createdAt: formatTimestamp(nowMs) });
+  await updateDeviceRow(transaction, companyId, id, {
+    hardwareId,
+    controllerId,
+    speedControl: speedControl ?? device.speedControl,
+    // Until the first report, the delay of the offline alarm counts from `createdAt`.
+    createdAt: formatTimestamp(nowMs),
+  });
 }
 
 export async function updateDevice(
@@ -110,7 +113,7 @@ export async function updateDevice(
   id: string,
   update: DeviceUpdate,
 ): Promise<Device> {
-  await changeRecords(context, companyId, AFFECTED_COLLECTIONS, async (transaction) => {
+  const isUnitReplaced = await changeRecords(context, companyId, AFFECTED_COLLECTIONS, async (transaction) => {
     const stored = await getDeviceSnapshot(transaction, companyId, id);
     const updated = { ...stored, ...update };
     if (updated.type !== stored.type) {
@@ -119,11 +122,17 @@ export async function updateDevice(
     }
     const placement = resolvePlacement(stored, update, await findFloors(transaction, companyId));
     if (updated.barnId !== stored.barnId) await detachFromBarn(transaction, companyId, id);
-    if (updated.hardwareId !== stored.hardwareId || updated.controllerId !== stored.controllerId) {
-      await replaceUnit(transaction, stored, update, context.clock.getTimeMs());
-    }
-    await updateDeviceRow(transaction, companyId, id, { ...update, ...placement });
+    const hasNewUnit = updated.hardwareId !== stored.hardwareId || updated.controllerId !== stored.controllerId;
+    if (hasNewUnit) await replaceUnit(transaction, stored, update, context.clock.getTimeMs());
+    const { controllerId, speedControl, ...fields } = update;
+    await updateDeviceRow(transaction, companyId, id, {
+      ...fields,
+      ...placement,
+      speedControl: speedControl ?? undefined,
+    });
+    return hasNewUnit;
   });
+  if (isUnitReplaced) await resetCommandResults(context, companyId, id);
   return getDevice(context, companyId, id);
 }
 

@@ -1,3 +1,5 @@
+import { extractDiscoveredValues } from '@fanstead/domain/devices/discoveredValues';
+import type { DiscoveredValues } from '@fanstead/domain/devices/discoveredValues';
 import { formatTimestamp } from '@fanstead/domain/time';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
@@ -8,7 +10,7 @@ const MAX_DISCOVERIES_PER_CONTROLLER = 1_000;
 interface DiscoveryRow {
   controllerId: string;
   hardwareId: string;
-  lastValues: Record<string, unknown>;
+  lastValues: DiscoveredValues;
   lastSeenAt: string;
 }
 
@@ -17,8 +19,7 @@ function mergeReports(reports: ReceivedReport[]): DiscoveryRow[] {
   const rows = new Map<string, DiscoveryRow>();
   for (const { controller, hardwareId, report, receivedAtMs } of reports) {
     const key = `${controller.id}/${hardwareId}`;
-    const knownValues = Object.entries(report).filter(([, value]) => value !== null && value !== undefined);
-    const lastValues = { ...rows.get(key)?.lastValues, ...Object.fromEntries(knownValues), fault: report.fault };
+    const lastValues = { ...rows.get(key)?.lastValues, ...extractDiscoveredValues(report, receivedAtMs) };
     rows.set(key, { controllerId: controller.id, hardwareId, lastValues, lastSeenAt: formatTimestamp(receivedAtMs) });
   }
   return [...rows.values()];

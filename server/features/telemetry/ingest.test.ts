@@ -104,7 +104,7 @@ describe('discovery', () => {
     await farm.controller.sendReport({ hardwareId: 'probe-1' }, { tempC: 21 });
 
     expect(await findRows('discoveredDevices')).toMatchObject([
-      { hardwareId: 'probe-1', lastValues: { type: 'sensor', tempC: 21 } },
+      { hardwareId: 'probe-1', lastValues: { type: 'sensor', tempC: { value: 21 } } },
     ]);
   });
 

@@ -1,5 +1,5 @@
+import type { DiscoveredValues } from '@fanstead/domain/devices/discoveredValues';
 import type { ReportedState } from '@fanstead/domain/devices/reportedState';
-import type { Report } from '@fanstead/domain/schemas/nativeProtocol';
 import type { Reading } from '@fanstead/domain/schemas/reading';
 import type { JSONColumnType } from 'kysely';
 
@@ -12,7 +12,7 @@ export interface TelemetryTables {
     companyId: string;
     controllerId: string;
     hardwareId: string;
-    lastValues: JSONColumnType<Report>;
+    lastValues: JSONColumnType<DiscoveredValues>;
     lastSeenAt: string;
   };
 }
