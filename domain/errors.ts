@@ -21,8 +21,6 @@ export const STATUS_BY_ERROR_CODE = {
   lastAlarmRecipient: 409,
   /** email */
   alreadyMember: 409,
-  /** name */
-  duplicateName: 409,
   /** hardwareId */
   duplicateHardwareId: 409,
   /** count */

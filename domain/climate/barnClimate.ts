@@ -1,4 +1,5 @@
 import { getDeviceStatus } from '../devices/deviceStatus';
+import { calculateSum, removeFloatError } from '../numbers';
 import type { Species } from '../schemas/barn';
 import type { Device } from '../schemas/device';
 import { calculateThi } from './thi';
@@ -20,10 +21,7 @@ export function calculateSensorAverage(
   const values = devices
     .filter(({ type, state }) => type === 'sensor' && getDeviceStatus(type, state, nowMs) === 'running')
     .flatMap(({ state }) => state?.[field] ?? []);
-  if (values.length === 0) return null;
-  const average = values.reduce((sum, value) => sum + value, 0) / values.length;
-  // Rounding removes the floating-point error that would put an average just below an equal threshold.
-  return Math.round(average * 1e6) / 1e6;
+  return values.length === 0 ? null : removeFloatError(calculateSum(values) / values.length);
 }
 
 export function calculateBarnClimate(species: Species, devices: readonly LiveDevice[], nowMs: number): BarnClimate {

@@ -3,6 +3,7 @@
 // pending -> timeout  no such report arrives within COMMAND_TIMEOUT_MS of the dispatch
 import type { DeviceSnapshot } from '../devices/deviceSnapshot';
 import type { ReportedState } from '../devices/reportedState';
+import { getRunDeadlineMs } from '../devices/valveDeadlines';
 import type { Command } from '../schemas/command';
 import type { Report } from '../schemas/nativeProtocol';
 import { formatTimestamp, MINUTE_MS, SECOND_MS } from '../time';
@@ -51,14 +52,13 @@ function isConfirmation(device: DeviceSnapshot, command: Command, change: StateC
 function updateOverride(device: DeviceSnapshot, command: Command, nowMs: number): DeviceSnapshot {
   if (command.source === 'program') return device.type === 'fan' ? { ...device, ...NO_OVERRIDE } : device;
   if (device.maintenanceLock !== null || command.id === device.lockStopId) return device;
-  const valveCloseAtMs = device.valveCloseAt === null ? 0 : Date.parse(device.valveCloseAt);
-  const overrideUntil = formatTimestamp(Math.max(nowMs + OVERRIDE_DURATION_MS, valveCloseAtMs));
+  const overrideUntil = formatTimestamp(Math.max(nowMs + OVERRIDE_DURATION_MS, getRunDeadlineMs(device)));
   return { ...device, overrideUntil, overrideByName: command.issuedByName };
 }
 
 function recordAppliedCommand(device: DeviceSnapshot, command: Command, nowMs: number): DeviceSnapshot {
   const isStop = isStopCommand(command);
-  const endsValveRun = isStop && device.valveCloseAt !== null && Date.parse(device.valveCloseAt) > nowMs;
+  const endsValveRun = isStop && getRunDeadlineMs(device) > nowMs;
   const updatedDevice: DeviceSnapshot = {
     ...device,
     pendingCommand: null,

@@ -1,6 +1,6 @@
 import type { DeviceSnapshot, MaintenanceLock } from '../devices/deviceSnapshot';
 import { isOnline } from '../devices/deviceState';
-import { getValveDeadlineMs } from '../devices/faults';
+import { getValveDeadlineMs } from '../devices/valveDeadlines';
 import type { StateChange } from './commandLifecycle';
 import type { CommandInput } from './issueCommand';
 

@@ -3,6 +3,7 @@ import { calculateThi, getThiLevel } from '../climate/thi';
 import type { ThiLevel } from '../climate/thi';
 import { groupByKey } from '../collections';
 import { getDeviceStatus } from '../devices/deviceStatus';
+import { calculateSum } from '../numbers';
 import type { Barn } from '../schemas/barn';
 import type { LiveFigures } from '../schemas/dashboard';
 import type { Device } from '../schemas/device';
@@ -36,7 +37,7 @@ function calculateTotalPowerKw(fans: readonly FigureDevice[], nowMs: number): nu
   const powersW = fans
     .filter(({ type, state }) => getDeviceStatus(type, state, nowMs) !== 'offline')
     .flatMap(({ state }) => state?.powerW ?? []);
-  return powersW.length === 0 ? null : Math.round(powersW.reduce((sum, powerW) => sum + powerW, 0)) / 1_000;
+  return powersW.length === 0 ? null : Math.round(calculateSum(powersW)) / 1_000;
 }
 
 /** Calculates the figures of `devices`, which are those of one barn or of the whole farm. */

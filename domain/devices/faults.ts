@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../time';
 import type { DeviceSnapshot } from './deviceSnapshot';
 import type { ReportedState } from './reportedState';
+import { getValveDeadlineMs } from './valveDeadlines';
 
 const INVALID_READING_DELAY_MS = 5 * MINUTE_MS;
 const STALL_DELAY_MS = MINUTE_MS;
@@ -26,20 +27,6 @@ function hasInvalidReading(reported: ReportedState, nowMs: number): boolean {
 
 function isStalled(reported: ReportedState, nowMs: number): boolean {
   return reported.zeroRpmSinceMs !== null && nowMs - reported.zeroRpmSinceMs >= STALL_DELAY_MS;
-}
-
-/**
- * Returns the time since which an open valve should be closed, or null for a closed valve or another device.
- * A valve that opened without a command has no run time, so it is due when it opens.
- */
-export function getValveDeadlineMs({
-  type,
-  reported,
-  valveCloseAt,
-}: Pick<DeviceSnapshot, 'type' | 'reported' | 'valveCloseAt'>): number | null {
-  if (type !== 'sprinkler' || reported?.on !== true) return null;
-  const openedAtMs = reported.switchedAtMs ?? reported.onlineSinceMs;
-  return Math.max(openedAtMs, valveCloseAt === null ? 0 : Date.parse(valveCloseAt));
 }
 
 /**

@@ -2,6 +2,7 @@ import { CHART_RANGES } from '../chartRanges';
 import { groupByKey, indexById } from '../collections';
 import type { DeviceSnapshot } from '../devices/deviceSnapshot';
 import { applyReport } from '../devices/reportedState';
+import { calculateSum } from '../numbers';
 import type { ProgramDefinition } from '../schemas/program';
 import type { HistoryOutcome, SimulatedCommand } from '../schemas/programTest';
 import { DAY_MS, formatTimestamp, HOUR_MS, MINUTE_MS } from '../time';
@@ -47,10 +48,6 @@ function replayInputs(
     inputsC.push(calculateProgramInput([...sensorsById.values()], cycleMs));
   }
   return { startMs, inputsC };
-}
-
-function calculateSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 function createSeries(cycles: SimulatedCycle[]): HistoryOutcome['series'] {

@@ -1,12 +1,13 @@
+import { removeFloatError } from '../numbers';
 import type { Rule } from '../schemas/program';
 
 export function sortRules<T extends Rule>(rules: readonly T[]): T[] {
   return [...rules].sort((first, second) => first.thresholdC - second.thresholdC);
 }
 
-/** Returns the temperature below which a stage is left, without the floating-point error of the subtraction. */
+/** Returns the temperature below which a stage is left. */
 export function calculateReleaseTempC({ thresholdC }: Rule, hysteresisC: number): number {
-  return Math.round((thresholdC - hysteresisC) * 1e6) / 1e6;
+  return removeFloatError(thresholdC - hysteresisC);
 }
 
 /** Returns the highest of the sorted `rules` whose threshold `inputC` meets. */

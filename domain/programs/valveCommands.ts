@@ -3,6 +3,7 @@
 import { COMMAND_TIMEOUT_MS } from '../commands/commandLifecycle';
 import type { DeviceSnapshot } from '../devices/deviceSnapshot';
 import { isOnline } from '../devices/deviceState';
+import { getRunDeadlineMs } from '../devices/valveDeadlines';
 import type { SprinklerAction } from '../schemas/program';
 import { MINUTE_MS } from '../time';
 import { isAvailableToProgram, isStartedByProgram } from './programDevices';
@@ -12,10 +13,6 @@ interface ValveInput {
   inputC: number | null;
   isInsideWindow: boolean;
   nowMs: number;
-}
-
-function getRunDeadlineMs({ valveCloseAt }: DeviceSnapshot): number {
-  return valveCloseAt === null ? 0 : Date.parse(valveCloseAt);
 }
 
 /** The valve has been silent since a command timed out, so a run may be in progress. */

@@ -5,6 +5,14 @@ import { formatTimestamp } from '../time';
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
+/** Removes repeated ids. */
+export function createIdListSchema(maxCount: number): z.ZodArray<typeof idSchema> {
+  return z
+    .array(idSchema)
+    .overwrite((ids) => [...new Set(ids)])
+    .max(maxCount);
+}
+
 /** ISO 8601 in UTC, as every record carries it. */
 export const timestampSchema = z.iso.datetime();
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, nameSchema } from './common';
+import { createIdListSchema, idSchema, nameSchema } from './common';
 
 export const MAX_GROUP_FAN_COUNT = 50;
 
@@ -16,11 +16,7 @@ export type FanGroup = z.infer<typeof fanGroupSchema>;
 export const fanGroupRequestSchema = z.object({
   barnId: idSchema,
   name: nameSchema,
-  fanIds: z
-    .array(idSchema)
-    .overwrite((ids) => [...new Set(ids)])
-    .min(1)
-    .max(MAX_GROUP_FAN_COUNT),
+  fanIds: createIdListSchema(MAX_GROUP_FAN_COUNT).min(1),
 });
 export type FanGroupRequest = z.infer<typeof fanGroupRequestSchema>;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { findDefinitionIssues } from '../programs/definitionIssues';
 import { runMinSchema, SPEED_STEP_PCT, speedPctSchema } from './command';
-import { idSchema, nameSchema, timestampSchema } from './common';
+import { createIdListSchema, idSchema, nameSchema, timestampSchema } from './common';
 
 export const MAX_RULE_COUNT = 10;
 const MAX_FAN_COUNT = 200;
@@ -12,13 +12,6 @@ const MINUTES_PER_DAY = 1_440;
 export const programTempSchema = z.number().min(-40).max(60);
 const runSpeedPctSchema = z.int().min(SPEED_STEP_PCT).max(100).multipleOf(SPEED_STEP_PCT);
 const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be a time in the format HH:mm');
-
-function createIdListSchema(maxCount: number): z.ZodArray<typeof idSchema> {
-  return z
-    .array(idSchema)
-    .max(maxCount)
-    .overwrite((ids) => [...new Set(ids)]);
-}
 
 const ruleSchema = z.object({ thresholdC: programTempSchema, speedPct: runSpeedPctSchema });
 export type Rule = z.infer<typeof ruleSchema>;

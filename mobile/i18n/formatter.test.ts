@@ -111,9 +111,9 @@ describe('validateWithSchema', () => {
 
 describe('translateError', () => {
   test('inserts a name literally', () => {
-    const error = new ApiError('duplicateName', 'name is in use', { name: 'A & <b> {{name}} $t(errors.crash) $&' });
+    const error = new ApiError('barnMismatch', 'wrong barn', { name: 'A & <b> {{name}} $t(errors.crash) $&' });
 
-    expect(translateError(i18n.t, error)).toBe('The name “A & <b> {{name}} $t(errors.crash) $&” is already in use.');
+    expect(translateError(i18n.t, error)).toBe('“A & <b> {{name}} $t(errors.crash) $&” belongs to another barn.');
   });
 
   test('rounds the delay of a rate limit up to minutes', () => {

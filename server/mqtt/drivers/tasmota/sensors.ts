@@ -1,3 +1,4 @@
+import { calculateSum } from '@fanstead/domain/numbers';
 import { tempUnitSchema } from '@fanstead/domain/schemas/common';
 import type { TempUnit } from '@fanstead/domain/schemas/common';
 import type { Report } from '@fanstead/domain/schemas/nativeProtocol';
@@ -45,7 +46,7 @@ function decodeProbes(fields: Fields, tempUnit: TempUnit): NamedReport[] {
 
 /** A meter has one value for each output or for each phase. One that belongs to no single output is its own device. */
 function decodePower(valuesW: number[], outputs: Output[]): NamedReport[] {
-  const totalW = valuesW.reduce((sum, valueW) => sum + valueW, 0);
+  const totalW = calculateSum(valuesW);
   const outputValuesW = outputs.length === 1 ? [totalW] : valuesW;
   if (outputValuesW.length !== outputs.length) {
     return [{ name: 'meter', report: { type: 'fan', speedControl: false, powerW: totalW } }];
