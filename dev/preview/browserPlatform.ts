@@ -19,7 +19,7 @@ function createStorage(prefix: string): PlatformServices['storage'] {
   };
 }
 
-function subscribeToEvents(eventNames: string[], listener: () => void): Unsubscribe {
+export function subscribeToEvents(eventNames: string[], listener: () => void): Unsubscribe {
   const controller = new AbortController();
   for (const eventName of eventNames) window.addEventListener(eventName, listener, { signal: controller.signal });
   return () => controller.abort();
@@ -69,9 +69,7 @@ export const browserPlatform: PlatformServices = {
   reloadApp: async () => location.reload(),
   subscribeToNetwork,
   subscribeToForeground: (listener) =>
-    subscribeToEvents(['visibilitychange'], () => {
-      if (document.visibilityState === 'visible') listener();
-    }),
+    subscribeToEvents(['visibilitychange'], () => listener(document.visibilityState === 'visible')),
   subscribeToLinks,
   playHaptic: () => undefined,
   copyText: (text) => navigator.clipboard.writeText(text),

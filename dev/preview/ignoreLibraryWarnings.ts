@@ -5,6 +5,8 @@ const BROWSER_ONLY_WARNINGS = [
   /Unknown event handler property.*on(StartShouldSetResponder|Responder|Press)/s,
   // TouchableWithoutFeedback of react-native-web.
   /^Accessing element\.ref was removed/,
+  // A browser has no hardware back button.
+  /^BackHandler is not supported on web/,
 ];
 
 /** Each `console.error` covers the tab bar with an error notice, so only errors of the app may reach it. */

@@ -22,3 +22,17 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone's switch is larger than react-native-web's, and keeps `thumbColor` while it is on. */
+div:has(> input[role='switch']) {
+  zoom: 1.25;
+}
+
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+  scale: 0.8;
+}
+
+div:has(+ div + input[role='switch']) {
+  height: 100%;
+}

@@ -1,42 +1,56 @@
 import path from 'node:path';
-import type { Browser } from 'playwright-core';
-import type { DemoLogin } from '../demo/demoLogins';
-import { UsageError } from '../launcher/runCommand';
-import { openPreviewPage, type PageOptions, type PreviewPage } from './previewPage';
+import type { Page } from 'playwright-core';
 import type { Scene } from './scene';
+import { filterReachable } from './sceneContext';
+import type { ScenePage } from './scenePage';
 
-interface CaptureOptions extends PageOptions {
-  login: DemoLogin;
+interface CaptureOptions {
   isOffline: boolean;
+  /** The limit of pictures per scene. Each one after the first is scrolled further down. */
+  maxPictureCount: number;
   outputDirectory: string;
 }
 
 interface Capture {
-  filePath: string;
+  filePaths: string[];
   errors: string[];
 }
 
-async function openScene(preview: PreviewPage, scene: Scene, options: CaptureOptions): Promise<void> {
-  const login = scene.login ?? options.login;
-  await preview.loadApp();
-  if (login !== 'firstRun' && login !== 'signedOut') await preview.signIn(login);
-  await scene.open?.(preview);
-  await preview.waitUntilIdle();
-  if (options.isOffline) {
-    await preview.page.context().setOffline(true);
-    await preview.waitUntilIdle();
+async function openScene(scenePage: ScenePage, scene: Scene, isOffline: boolean): Promise<void> {
+  await scenePage.restartApp(scene);
+  await scene.open?.(scenePage);
+  await scenePage.waitUntilIdle();
+  if (isOffline) {
+    await scenePage.page.context().setOffline(true);
+    await scenePage.waitUntilIdle();
   }
 }
 
-/** Writes the picture also when the scene fails, because it shows how far the scene got. */
-export async function captureScene(browser: Browser, scene: Scene, options: CaptureOptions): Promise<Capture> {
-  const preview = await openPreviewPage(browser, { ...options, isFirstRun: scene.login === 'firstRun' });
-  await openScene(preview, scene, options).catch((error: Error) => {
-    if (error instanceof UsageError) throw error;
-    preview.errors.add(error.message);
+/** Scrolls the visible screen or dialog by most of its height. Resolves to false if only its padding is left. */
+function scrollDown(page: Page): Promise<boolean> {
+  return filterReachable(page.locator('[class*="r-overflowY"]')).evaluateAll((elements) => {
+    const scrollView = elements.find(
+      (element) =>
+        element.scrollHeight - element.clientHeight - element.scrollTop > 32 &&
+        element.computedStyleMap().get('overflow-y')?.toString() === 'auto',
+    );
+    if (scrollView) scrollView.scrollTop += scrollView.clientHeight * 0.9;
+    return scrollView !== undefined;
   });
-  const filePath = path.join(options.outputDirectory, `${scene.name}-${options.language}.png`);
-  await preview.page.screenshot({ path: filePath, style: '#error-toast { display: none }' });
-  await preview.page.close();
-  return { filePath, errors: [...preview.errors] };
+}
+
+/** Writes the pictures also when the scene fails, because they show how far the scene got. */
+export async function captureScene(scenePage: ScenePage, scene: Scene, options: CaptureOptions): Promise<Capture> {
+  const { page, errors, language } = scenePage;
+  const filePaths: string[] = [];
+  await openScene(scenePage, scene, options.isOffline).catch((error: Error) => errors.add(error.message));
+  do {
+    const suffix = filePaths.length === 0 ? '' : `-${filePaths.length + 1}`;
+    const filePath = path.join(options.outputDirectory, `${scene.name}-${language}${suffix}.png`);
+    await page.screenshot({ path: filePath, style: '#error-toast { display: none }' });
+    filePaths.push(filePath);
+  } while (filePaths.length < options.maxPictureCount && (await scrollDown(page)));
+  const capture = { filePaths, errors: [...errors] };
+  errors.clear();
+  return capture;
 }

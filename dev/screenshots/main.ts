@@ -8,14 +8,17 @@ import { captureScene } from './captureScene';
 import { launchChromium } from './chromium';
 import { loadScenes } from './loadScenes';
 import { PHONE_VIEWPORT } from './previewPage';
+import { openScenePage } from './scenePage';
 
 const MAX_ERROR_LENGTH = 400;
+const MAX_SCROLLED_PICTURE_COUNT = 4;
 
 interface Options {
   language: Language[];
   size: ViewportSize;
   login: DemoLogin;
   offline: boolean;
+  scroll: boolean;
   output: string;
   preview?: string;
 }
@@ -40,6 +43,7 @@ function parseOptions(): Options {
     .option('--size <WxH>', 'viewport', parseSize, PHONE_VIEWPORT)
     .addOption(new Option('--login <name>', 'login of the scenes that name none').choices(DEMO_LOGINS).default('admin'))
     .option('--offline', 'disconnect the network before each capture', false)
+    .option('--scroll', 'also capture the parts of each screen that need scrolling', false)
     .option('--output <directory>', 'where to write the PNG files', path.relative('.', path.join(__dirname, 'output')))
     .option('--preview <url>', 'use a running preview instead of a temporary demo')
     .parse()
@@ -57,17 +61,23 @@ async function startOwnPreview(services: ServiceStack): Promise<string> {
 }
 
 runCommand(async (services) => {
-  const { language: languages, size, login, offline, output, preview } = parseOptions();
-  const scenes = await loadScenes(program.args);
+  const { language: languages, size, login, offline, scroll, output, preview } = parseOptions();
+  const scenes = (await loadScenes(program.args)).map((scene) => ({ ...scene, login: scene.login ?? login }));
   const browser = await launchChromium(services);
   const previewUrl = preview ?? (await startOwnPreview(services));
-  const options = { previewUrl, viewport: size, login, isOffline: offline, outputDirectory: output };
-  for (const scene of scenes) {
-    for (const language of languages) {
-      const { filePath, errors } = await captureScene(browser, scene, { ...options, language });
-      console.log(filePath);
-      for (const error of errors) console.error(`  error: ${error.slice(0, MAX_ERROR_LENGTH)}`);
-      if (errors.length > 0) process.exitCode = 1;
+  const maxPictureCount = scroll ? MAX_SCROLLED_PICTURE_COUNT : 1;
+  const captureOptions = { isOffline: offline, maxPictureCount, outputDirectory: output };
+  for (const language of languages) {
+    for (const sceneLogin of new Set(scenes.map((scene) => scene.login))) {
+      const scenePage = await openScenePage(browser, sceneLogin, { previewUrl, language, viewport: size });
+      for (const scene of scenes.filter((candidate) => candidate.login === sceneLogin)) {
+        const { filePaths, errors } = await captureScene(scenePage, scene, captureOptions);
+        console.log(filePaths.join('\n'));
+        for (const error of errors) console.error(`  error: ${error.slice(0, MAX_ERROR_LENGTH)}`);
+        if (errors.length > 0) process.exitCode = 1;
+      }
+      await scenePage.page.unrouteAll({ behavior: 'ignoreErrors' });
+      await scenePage.page.close();
     }
   }
 });

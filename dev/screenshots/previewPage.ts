@@ -14,7 +14,7 @@ export const PHONE_VIEWPORT: ViewportSize = { width: 390, height: 844 };
 const ACTION_TIMEOUT_MS = 20_000;
 const COLD_BUNDLE_TIMEOUT_MS = 600_000;
 /** Longer than the app's screen and dialog transitions. */
-const IDLE_DURATION_MS = 700;
+const IDLE_DURATION_MS = 400;
 
 export interface PageOptions {
   previewUrl: string;
@@ -72,7 +72,9 @@ async function createPage(
     { name: DIRECTION_STORAGE_KEY, value: language === 'ar' ? 'rtl' : 'ltr' },
   ];
   const origins = isFirstRun ? [] : [{ origin: new URL(previewUrl).origin, localStorage }];
-  const page = await browser.newPage({ viewport, locale: language, storageState: { cookies: [], origins } });
+  const storageState = { cookies: [], origins };
+  // Without a GPU, the rotating fan symbols would occupy a processor core.
+  const page = await browser.newPage({ viewport, locale: language, reducedMotion: 'reduce', storageState });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // Metro's sockets stay unconnected, so a file edit cannot reload the page during a scene.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);

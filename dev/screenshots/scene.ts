@@ -18,11 +18,16 @@ export interface SceneContext {
 export const TAB_NAMES = ['dashboard', 'barns', 'devices', 'programs', 'alarms'] as const;
 type TabName = (typeof TAB_NAMES)[number];
 
+/** `firstRun` is signed out with no language chosen. */
+export type SceneLogin = DemoLogin | 'signedOut' | 'firstRun';
+
 /** Each file in scenes/ exports `scenes: Scene[]`. A scene must not leave changed data behind. */
 export interface Scene {
   name: string;
-  /** Default: the `--login` option. `firstRun` is signed out with no language chosen. */
-  login?: DemoLogin | 'signedOut' | 'firstRun';
+  /** Default: the `--login` option. */
+  login?: SceneLogin;
+  /** Changes API responses before the app starts, for a state that the demo data lacks. */
+  mockResponses?(page: Page): Promise<void>;
   /** Navigates from the app's first screen to the state to capture. */
   open?(context: SceneContext): Promise<void>;
 }

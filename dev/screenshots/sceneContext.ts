@@ -8,7 +8,12 @@ import { TAB_NAMES, type SceneContext } from './scene';
 const TRANSLATIONS_DIRECTORY = path.join(__dirname, '../../mobile/i18n/translations');
 
 // React Navigation keeps covered screens in the document, and an open dialog covers everything outside it.
-const REACHABLE_SELECTOR = ':is([aria-modal] *, body:not(:has([aria-modal])) *):not([aria-hidden="true"] *):visible';
+const REACHABLE_XPATH =
+  'self::*[not(ancestor::*[@aria-hidden="true"])][ancestor::*[@aria-modal] or not(//*[@aria-modal])]';
+
+export function filterReachable(locator: Locator): Locator {
+  return locator.locator(`xpath=${REACHABLE_XPATH}`).filter({ visible: true });
+}
 
 async function createTranslator(language: Language): Promise<SceneContext['t']> {
   const translation = JSON.parse(await readFile(path.join(TRANSLATIONS_DIRECTORY, `${language}.json`), 'utf8'));
@@ -24,7 +29,7 @@ async function createTranslator(language: Language): Promise<SceneContext['t']> 
 }
 
 export async function createSceneContext(page: Page, language: Language): Promise<SceneContext> {
-  const findReachable = (locator: Locator): Locator => locator.and(page.locator(REACHABLE_SELECTOR)).first();
+  const findReachable = (locator: Locator): Locator => filterReachable(locator).first();
   const findByLabel = (label: string): Locator => page.getByLabel(label, { exact: true });
   return {
     page,

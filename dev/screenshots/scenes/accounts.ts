@@ -1,23 +1,10 @@
 import type { Invitation, InvitationPreview } from '@fanstead/domain/schemas/member';
 import { DAY_MS, formatTimestamp } from '@fanstead/domain/time';
 import { DISPLAY_NAME_BY_LOGIN } from '../../demo/demoLogins';
+import { replaceResponse } from '../mockResponses';
 import type { Scene, SceneContext } from '../scene';
 
 const CODE = '7K3M-9QXD-2HFT-W8RB';
-
-/** Replaces the responses of an API route, so that a scene needs no stored invitation. */
-async function replaceResponse({ page }: SceneContext, path: string, json: unknown): Promise<void> {
-  await page.route(`**${path}`, (route) =>
-    route.fulfill({
-      json,
-      headers: {
-        'Access-Control-Allow-Origin': '*',
-        'Access-Control-Expose-Headers': 'X-Server-Time',
-        'X-Server-Time': String(Date.now()),
-      },
-    }),
-  );
-}
 
 async function openInvitation(context: SceneContext, hasAccount: boolean): Promise<void> {
   const { t, tapText, fillField } = context;
@@ -27,7 +14,7 @@ async function openInvitation(context: SceneContext, hasAccount: boolean): Promi
     role: 'operator',
     hasAccount,
   };
-  await replaceResponse(context, '/auth/invitation/preview', preview);
+  await replaceResponse(context.page, 'POST', '/auth/invitation/preview', preview);
   await tapText(t('signIn.haveInvitation'));
   await fillField(t('accountLink.code'), CODE);
   await tapText(t('common.next'));
@@ -43,7 +30,7 @@ async function openMembers(context: SceneContext): Promise<void> {
     { id: '1', email: 'vet@example.com', role: 'operator', expiresAt: formatTimestamp(Date.now() + 5 * DAY_MS) },
     { id: '2', email: 'feed.adviser@example.com', role: 'viewer', expiresAt: formatTimestamp(Date.now() - DAY_MS) },
   ];
-  await replaceResponse(context, '/invitations', invitations);
+  await replaceResponse(context.page, 'GET', '/invitations', invitations);
   await openProfileRow(context, 'members.title');
 }
 
@@ -60,7 +47,7 @@ export const scenes: Scene[] = [
     login: 'signedOut',
     async open(context) {
       const { t, tapText, fillField } = context;
-      await replaceResponse(context, '/auth/reset', {});
+      await replaceResponse(context.page, 'POST', '/auth/reset', {});
       await fillField(t('signIn.email'), 'vet@example.com');
       await tapText(t('signIn.forgotPassword'));
       await tapText(t('password.sendLink'));
@@ -82,6 +69,14 @@ export const scenes: Scene[] = [
   { name: 'changePassword', open: (context) => openProfileRow(context, 'password.change') },
   { name: 'signOut', open: (context) => openProfileRow(context, 'profile.signOut') },
   { name: 'company', login: 'admin', open: (context) => openProfileRow(context, 'companies.details') },
+  {
+    name: 'timezone',
+    login: 'admin',
+    async open(context) {
+      await openProfileRow(context, 'companies.details');
+      await context.tapText(context.t('companies.timezone'));
+    },
+  },
   { name: 'users', login: 'admin', open: openMembers },
   {
     name: 'inviteUser',
@@ -98,6 +93,14 @@ export const scenes: Scene[] = [
     async open(context) {
       await openMemberForm(context);
       await context.tapText(context.t('members.remove'));
+    },
+  },
+  {
+    name: 'withdrawInvitation',
+    login: 'admin',
+    async open(context) {
+      await openMembers(context);
+      await context.tapText(context.t('members.withdraw'));
     },
   },
 ];

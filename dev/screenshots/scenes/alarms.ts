@@ -14,6 +14,13 @@ export const scenes: Scene[] = [
       await scrollToText(t('alarms.sections.resolved'));
     },
   },
+  {
+    name: 'acknowledgeAll',
+    async open({ t, openTab, tapText }) {
+      await openTab('alarms');
+      await tapText(t('alarms.acknowledgeAll'));
+    },
+  },
   { name: 'empty', login: 'empty', open: ({ openTab }) => openTab('alarms') },
   { name: 'settings', login: 'admin', open: openSettings },
   {

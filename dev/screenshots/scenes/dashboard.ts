@@ -11,4 +11,10 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'empty', login: 'empty' },
+  {
+    name: 'error',
+    async mockResponses(page) {
+      await page.route(/\/(dashboard|devices|barns)(\?|$)/, (route) => route.abort());
+    },
+  },
 ];

@@ -1,3 +1,8 @@
+import type { Device } from '@fanstead/domain/schemas/device';
+import { formatTimestamp, MINUTE_MS } from '@fanstead/domain/time';
+import type { Page } from 'playwright-core';
+import { DISPLAY_NAME_BY_LOGIN } from '../../demo/demoLogins';
+import { overrideRecords } from '../mockResponses';
 import type { Scene, SceneContext } from '../scene';
 
 async function openDevice({ t, openTab, fillField, tapText }: SceneContext, deviceName: string): Promise<void> {
@@ -6,7 +11,31 @@ async function openDevice({ t, openTab, fillField, tapText }: SceneContext, devi
   await tapText(deviceName);
 }
 
+/** Creates a scene that opens a device and then taps the controls with these translation keys. */
+function createDeviceScene(name: string, deviceName: string, keys: string[] = []): Scene {
+  return {
+    name,
+    async open(context) {
+      await openDevice(context, deviceName);
+      for (const key of keys) await context.tapText(context.t(key));
+    },
+  };
+}
+
+function mockLockAndOverride(page: Page): Promise<void> {
+  const { operator } = DISPLAY_NAME_BY_LOGIN;
+  const lockedAt = formatTimestamp(Date.now());
+  const fieldsByName: Record<string, Partial<Device>> = {
+    'Alley fan 1': { maintenanceLock: { note: 'New belt', lockedByName: operator, lockedAt, stopConfirmed: false } },
+    'East fan 1': { overrideUntil: formatTimestamp(Date.now() + 25 * MINUTE_MS), overrideByName: operator },
+  };
+  return overrideRecords<Device>(page, '/devices', ({ name }) => fieldsByName[name] ?? {});
+}
+
 export const scenes: Scene[] = [
+  { name: 'list', open: ({ openTab }) => openTab('devices') },
+  { name: 'empty', login: 'empty', open: ({ openTab }) => openTab('devices') },
+  { name: 'badges', mockResponses: mockLockAndOverride, open: ({ openTab }) => openTab('devices') },
   {
     name: 'filter',
     async open({ t, openTab, tapText }) {
@@ -15,20 +44,21 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'no-matches',
+    name: 'noMatches',
     async open({ t, openTab, fillField }) {
       await openTab('devices');
       await fillField(t('devices.search'), 'Heater');
     },
   },
-  { name: 'fan', open: (context) => openDevice(context, 'West fan 1') },
-  { name: 'fan-viewer', login: 'viewer', open: (context) => openDevice(context, 'West fan 1') },
-  { name: 'fan-offline', open: (context) => openDevice(context, 'Alley fan 2') },
-  { name: 'fan-fault', open: (context) => openDevice(context, 'Alley fan 3') },
-  { name: 'sprinkler', open: (context) => openDevice(context, 'West soaker line') },
-  { name: 'sensor', open: (context) => openDevice(context, 'West sensor') },
+  createDeviceScene('fan', 'West fan 1'),
+  { ...createDeviceScene('viewer', 'West fan 1'), login: 'viewer' },
+  createDeviceScene('offline', 'Alley fan 2'),
+  createDeviceScene('fault', 'Alley fan 3'),
+  createDeviceScene('relay', 'Nursery fan'),
+  createDeviceScene('sprinkler', 'West soaker line'),
+  createDeviceScene('sensor', 'West sensor'),
   {
-    name: 'chart-cursor',
+    name: 'chartCursor',
     async open(context) {
       const { page, t, tapText, scrollToText } = context;
       await openDevice(context, 'West sensor');
@@ -43,11 +73,12 @@ export const scenes: Scene[] = [
       await page.mouse.down();
     },
   },
+  createDeviceScene('lockDialog', 'Alley fan 3', ['maintenanceLock.lockAction']),
+  { ...createDeviceScene('locked', 'Alley fan 1'), mockResponses: mockLockAndOverride },
   {
-    name: 'lock',
-    async open(context) {
-      await openDevice(context, 'Alley fan 3');
-      await context.tapText(context.t('maintenanceLock.lockAction'));
-    },
+    ...createDeviceScene('unlock', 'Alley fan 1', ['maintenanceLock.unlockAction']),
+    mockResponses: mockLockAndOverride,
   },
+  { ...createDeviceScene('override', 'East fan 1'), mockResponses: mockLockAndOverride },
+  createDeviceScene('form', 'West fan 1', ['devices.edit']),
 ];

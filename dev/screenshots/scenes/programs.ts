@@ -68,6 +68,22 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'editorMoreOptions',
+    async open(context) {
+      const { t, tapText, scrollToText } = context;
+      await openEditor(context, 'options');
+      await tapText(t('programs.minimumVentilation'));
+      await scrollToText(t('programs.hysteresis'));
+    },
+  },
+  {
+    name: 'saveAsDraft',
+    async open(context) {
+      await openEditor(context, 'devices');
+      await context.tapText(context.t('programEditor.saveAsDraft'));
+    },
+  },
+  {
     name: 'testTemperature',
     open: (context) => runTest(context, () => context.fillField(context.t('programTest.temperature'), '27')),
   },
