@@ -1,7 +1,7 @@
 import type { AlarmDelay, MonitoredBarn } from '@fanstead/domain/alarms/evaluateAlarms';
 import type { DeviceSnapshot } from '@fanstead/domain/devices/deviceSnapshot';
 import { requireRecord } from '@fanstead/domain/errors';
-import type { ProgramMemory } from '@fanstead/domain/programs/fanSpeed';
+import type { CycleState } from '@fanstead/domain/programs/fanSpeed';
 import type { Alarm } from '@fanstead/domain/schemas/alarm';
 import type { Floor } from '@fanstead/domain/schemas/barn';
 import type { Command } from '@fanstead/domain/schemas/command';
@@ -37,7 +37,7 @@ export interface FakeCompany extends Omit<DemoCompany, 'barns'> {
   alarms: Table<Alarm>;
   alarmDelays: AlarmDelay[];
   plansByFloorId: Map<string, Buffer>;
-  memoriesByProgramId: Map<string, ProgramMemory>;
+  cycleStatesByProgramId: Map<string, CycleState>;
   /** With `barnId`, the sockets that subscribed to another barn are left out. */
   publishEvent<Name extends keyof ServerEvents>(name: Name, payload: ServerEvents[Name], barnId?: string): void;
 }

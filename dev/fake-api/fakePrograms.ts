@@ -1,6 +1,6 @@
 import { indexById } from '@fanstead/domain/collections';
 import { evaluateProgram } from '@fanstead/domain/programs/evaluateProgram';
-import { INITIAL_PROGRAM_MEMORY } from '@fanstead/domain/programs/fanSpeed';
+import { INITIAL_CYCLE_STATE } from '@fanstead/domain/programs/fanSpeed';
 import { TEST_HISTORY_MS } from '@fanstead/domain/programs/historyTest';
 import { calculateProgramInput } from '@fanstead/domain/programs/programInput';
 import {
@@ -39,13 +39,13 @@ export function testProgram(company: FakeCompany, program: Program, request: Pro
 }
 
 export function runControlCycle(company: FakeCompany, program: Program): Program {
-  const { timezone, memoriesByProgramId } = company;
+  const { timezone, cycleStatesByProgramId } = company;
   const nowMs = company.clock.getTimeMs();
   const { sensors, fans, valves } = getProgramDevices(getReferences(company, program));
   const inputC = calculateProgramInput(sensors, nowMs);
-  const memory = memoriesByProgramId.get(program.id) ?? INITIAL_PROGRAM_MEMORY;
-  const decision = evaluateProgram(program, { fans, valves, inputC, memory, timezone, nowMs });
-  memoriesByProgramId.set(program.id, decision.memory);
+  const cycleState = cycleStatesByProgramId.get(program.id) ?? INITIAL_CYCLE_STATE;
+  const decision = evaluateProgram(program, { fans, valves, inputC, cycleState, timezone, nowMs });
+  cycleStatesByProgramId.set(program.id, decision.cycleState);
   for (const { device, request } of decision.commands) {
     sendCommand(company, device.id, { request, source: 'program', issuer: program });
   }
@@ -62,7 +62,7 @@ export function activateProgram(company: FakeCompany, program: Program): Program
 
 export function deactivateProgram(company: FakeCompany, program: Program): Program {
   if (program.state !== 'active') return program;
-  company.memoriesByProgramId.delete(program.id);
+  company.cycleStatesByProgramId.delete(program.id);
   for (const device of company.devices.list().filter(({ activeProgram }) => activeProgram?.id === program.id)) {
     company.devices.save({ ...device, activeProgram: null });
     if (device.type === 'sprinkler' && device.reported?.on) {

@@ -74,7 +74,7 @@ export async function seedFakeCompany(
     alarms: createTable('alarm'),
     alarmDelays: [],
     plansByFloorId: new Map(),
-    memoriesByProgramId: new Map(),
+    cycleStatesByProgramId: new Map(),
   };
   for (const barn of demoCompany.barns) await seedBarn(company, barn);
   return company;

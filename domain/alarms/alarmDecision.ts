@@ -5,7 +5,7 @@ export const TEMP_CLEAR_MARGIN_C = 1;
 
 export interface EvaluationTime {
   nowMs: number;
-  /** True just after a server start or database outage, when a device's silence proves nothing. */
+  /** True just after a server start, database outage or clock step, when report ages are unreliable. */
   isGracePeriod: boolean;
 }
 

@@ -18,11 +18,11 @@ type Sensor = Pick<Device, 'type' | 'state'>;
 
 interface BarnAlarmState {
   isActive: boolean;
-  /** Since when the climate has called for the opposite of `isActive`. */
+  /** The time since which the alarm condition has differed from `isActive`. */
   delayStartedAtMs: number | null;
 }
 
-/** The decision that applies once it has held for `delayMs`. null stands for a barn whose climate is unknown. */
+/** The decision that applies once it has held for `delayMs`. null if the barn's climate is unknown. */
 type DelayedDecision = { decision: AlarmDecision; delayMs: number } | null;
 
 function assessHeatStress(barn: BarnThresholds, sensors: readonly Sensor[], nowMs: number): DelayedDecision {

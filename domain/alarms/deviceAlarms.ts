@@ -17,8 +17,8 @@ function getObservedUntilMs(reported: ReportedState, { nowMs, isGracePeriod }: E
 
 export function decideOfflineAlarm(device: DeviceSnapshot, time: EvaluationTime): AlarmDecision {
   if (device.maintenanceLock !== null) return CLEAR;
-  const silentSinceMs = device.reported?.updatedAtMs ?? Date.parse(device.createdAt);
-  return decideMissingInput(isExpired(silentSinceMs, time.nowMs), time);
+  const lastReportAtMs = device.reported?.updatedAtMs ?? Date.parse(device.createdAt);
+  return decideMissingInput(isExpired(lastReportAtMs, time.nowMs), time);
 }
 
 /** A maintenance lock suppresses the reported fault, but not a derived one such as a valve that stays open. */
@@ -34,7 +34,7 @@ export function decideFaultAlarm(device: DeviceSnapshot, time: EvaluationTime): 
   return isUnconfirmed ? KEEP : CLEAR;
 }
 
-/** Only a current value of a working sensor clears the alarm: silence or a fault does not mean that it is cooler. */
+/** Only a current value of a working sensor clears the alarm: an offline or faulted one has no known temperature. */
 export function decideHighTempAlarm({ type, reported }: DeviceSnapshot, time: EvaluationTime): AlarmDecision {
   if (type !== 'sensor') return CLEAR;
   if (!reported?.tempC || isExpired(reported.tempC.measuredAtMs, time.nowMs)) return KEEP;

@@ -44,7 +44,7 @@ function resolveSwitchState(previous: ReportedState | null, report: Report): boo
   return typeof report.speedPct === 'number' ? true : (previous?.on ?? null);
 }
 
-/** A gateway answers a command to a silent device with only an error, which is no sign of life from the device. */
+/** A gateway answers a command to an unresponsive device with only `error`, which must not update `updatedAtMs`. */
 export function isErrorOnlyReport({ error, on, speedPct, rpm, powerW, tempC, humidityPct, fault }: Report): boolean {
   const values = [on, speedPct, rpm, powerW, tempC, humidityPct, fault];
   return typeof error === 'string' && values.every((value) => value === undefined || value === null);

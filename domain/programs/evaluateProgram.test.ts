@@ -4,7 +4,7 @@ import { createDeviceSnapshot } from '../testing/createDeviceSnapshot';
 import { createProgram } from '../testing/createProgram';
 import { formatTimestamp, MINUTE_MS } from '../time';
 import { evaluateProgram } from './evaluateProgram';
-import { INITIAL_PROGRAM_MEMORY } from './fanSpeed';
+import { INITIAL_CYCLE_STATE } from './fanSpeed';
 
 const NOW_MS = Date.parse('2027-07-05T21:00:00Z');
 const ENDED_SCHEDULE = { days: [1], start: '06:00', end: '20:00' };
@@ -26,7 +26,7 @@ function createValve(id, { on = false, switchedMinAgo = 100, reportedMinAgo = 0,
 }
 
 function decideCycle(settings, input) {
-  const defaults = { fans: [], valves: [], memory: INITIAL_PROGRAM_MEMORY, timezone: 'UTC', nowMs: NOW_MS };
+  const defaults = { fans: [], valves: [], cycleState: INITIAL_CYCLE_STATE, timezone: 'UTC', nowMs: NOW_MS };
   return evaluateProgram(createProgram(settings), { ...defaults, ...input });
 }
 
@@ -37,10 +37,10 @@ function listCommands(settings, input) {
 }
 
 function listSpeeds(settings, inputsC, intervalMs = MINUTE_MS) {
-  let memory = INITIAL_PROGRAM_MEMORY;
+  let cycleState = INITIAL_CYCLE_STATE;
   return inputsC.map((inputC, index) => {
-    const decision = decideCycle(settings, { inputC, memory, nowMs: NOW_MS + index * intervalMs });
-    memory = decision.memory;
+    const decision = decideCycle(settings, { inputC, cycleState, nowMs: NOW_MS + index * intervalMs });
+    cycleState = decision.cycleState;
     return decision.evaluation.speedPct;
   });
 }

@@ -2,7 +2,7 @@ import type { ProgramDefinition } from '../schemas/program';
 import { MINUTE_MS } from '../time';
 import { isControlledOutsideWindow, planFanCommands } from './fanCommands';
 import { decideFanSpeed, selectRules } from './fanSpeed';
-import type { ProgramMemory, SpeedDecision } from './fanSpeed';
+import type { CycleState, SpeedDecision } from './fanSpeed';
 import { isStartedByProgram } from './programDevices';
 import type { PlannedCommand, ProgramDevices } from './programDevices';
 import { isInsideSchedule } from './schedule';
@@ -13,7 +13,7 @@ export const CONTROL_INTERVAL_MS = MINUTE_MS;
 interface EvaluationInput extends Pick<ProgramDevices, 'fans' | 'valves'> {
   /** null when no sensor works. */
   inputC: number | null;
-  memory: ProgramMemory;
+  cycleState: CycleState;
   timezone: string;
   nowMs: number;
 }
@@ -27,12 +27,12 @@ export function evaluateProgram(program: ProgramDefinition, input: EvaluationInp
   const { fans, valves, inputC, timezone, nowMs } = input;
   const isInsideWindow = isInsideSchedule(program.schedule, timezone, nowMs);
   const hasStartedFans = fans.some(isStartedByProgram);
-  const { evaluation, memory } = decideFanSpeed(program, { ...input, isInsideWindow, hasStartedFans });
+  const { evaluation, cycleState } = decideFanSpeed(program, { ...input, isInsideWindow, hasStartedFans });
   const hasRules = selectRules(program, isInsideWindow) !== null;
   const controlledFans = hasRules ? fans : fans.filter((fan) => isControlledOutsideWindow(fan, evaluation));
   const commands = [
     ...planFanCommands(controlledFans, evaluation.speedPct, nowMs),
     ...planValveCommands(program.sprinkler, valves, { inputC, isInsideWindow, nowMs }),
   ];
-  return { evaluation, memory, commands };
+  return { evaluation, cycleState, commands };
 }

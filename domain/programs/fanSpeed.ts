@@ -3,18 +3,18 @@ import type { ProgramDefinition, ProgramEvaluation, Rule } from '../schemas/prog
 import { getVentilationPhase } from './minimumVentilation';
 import { findRuleWithHysteresis, getFailSafeSpeedPct } from './rules';
 
-/** What a decision passes to the next one. The server stores it, so it survives a restart. */
-export interface ProgramMemory {
+/** The state that one control cycle passes to the next. The server stores it, so it survives a restart. */
+export interface CycleState {
   /** The threshold of the rule that set the speed. */
   stageThresholdC: number | null;
   ventilationStartedAtMs: number | null;
 }
 
-export const INITIAL_PROGRAM_MEMORY: ProgramMemory = { stageThresholdC: null, ventilationStartedAtMs: null };
+export const INITIAL_CYCLE_STATE: CycleState = { stageThresholdC: null, ventilationStartedAtMs: null };
 
 export interface SpeedDecision {
   evaluation: ProgramEvaluation;
-  memory: ProgramMemory;
+  cycleState: CycleState;
 }
 
 interface SpeedInput {
@@ -22,19 +22,19 @@ interface SpeedInput {
   isInsideWindow: boolean;
   /** A fan that the program started has not been stopped yet. */
   hasStartedFans: boolean;
-  memory: ProgramMemory;
+  cycleState: CycleState;
   nowMs: number;
 }
 
-function applyRules(program: ProgramDefinition, rules: Rule[], { inputC, memory }: SpeedInput): SpeedDecision {
+function applyRules(program: ProgramDefinition, rules: Rule[], { inputC, cycleState }: SpeedInput): SpeedDecision {
   if (inputC === null) {
     const speedPct = getFailSafeSpeedPct(rules, program.failSafeSpeedPct);
-    return { evaluation: { inputC, speedPct, reason: 'failSafe' }, memory };
+    return { evaluation: { inputC, speedPct, reason: 'failSafe' }, cycleState };
   }
-  const rule = findRuleWithHysteresis(rules, inputC, program.hysteresisC, memory.stageThresholdC);
+  const rule = findRuleWithHysteresis(rules, inputC, program.hysteresisC, cycleState.stageThresholdC);
   return {
     evaluation: { inputC, speedPct: rule?.speedPct ?? 0, reason: 'rules' },
-    memory: { ...memory, stageThresholdC: rule?.thresholdC ?? null },
+    cycleState: { ...cycleState, stageThresholdC: rule?.thresholdC ?? null },
   };
 }
 
@@ -42,22 +42,22 @@ function applyRules(program: ProgramDefinition, rules: Rule[], { inputC, memory 
 function applyScheduleStop(program: ProgramDefinition, input: SpeedInput): SpeedDecision {
   const { inputC } = input;
   if (input.hasStartedFans && (inputC === null || inputC >= HIGH_TEMP_THRESHOLD_C)) {
-    const { evaluation, memory } = applyRules(program, program.rules, input);
-    return { evaluation: { ...evaluation, reason: 'stopDeferred' }, memory };
+    const { evaluation, cycleState } = applyRules(program, program.rules, input);
+    return { evaluation: { ...evaluation, reason: 'stopDeferred' }, cycleState };
   }
   return {
     evaluation: { inputC, speedPct: 0, reason: 'outsideSchedule' },
-    memory: { ...input.memory, stageThresholdC: null },
+    cycleState: { ...input.cycleState, stageThresholdC: null },
   };
 }
 
 function applyMinimumVentilation(program: ProgramDefinition, decision: SpeedDecision, nowMs: number): SpeedDecision {
-  const { evaluation, memory } = decision;
+  const { evaluation, cycleState } = decision;
   if (program.minimumVentilation === null || evaluation.speedPct > 0) return decision;
-  const phase = getVentilationPhase(program.minimumVentilation, memory.ventilationStartedAtMs, nowMs);
+  const phase = getVentilationPhase(program.minimumVentilation, cycleState.ventilationStartedAtMs, nowMs);
   return {
     evaluation: { ...evaluation, speedPct: phase.speedPct, reason: 'minimumVentilation' },
-    memory: { ...memory, ventilationStartedAtMs: phase.intervalStartedAtMs },
+    cycleState: { ...cycleState, ventilationStartedAtMs: phase.intervalStartedAtMs },
   };
 }
 

@@ -1,7 +1,7 @@
 import type { MinimumVentilation } from '../schemas/program';
 import { MINUTE_MS, SECOND_MS } from '../time';
 
-// A control cycle that runs a moment early must not lengthen a phase by a whole cycle.
+// Timer jitter must not lengthen a phase by a whole cycle.
 const CYCLE_JITTER_MS = 5 * SECOND_MS;
 
 interface VentilationPhase {

@@ -38,7 +38,7 @@ export function isStartedByProgram({ pendingCommand, startedBy }: DeviceSnapshot
   return pendingCommand.source === 'program' && pendingCommand.action !== 'off';
 }
 
-/** Tells whether `command` still applies to `device`, a later snapshot that may have received another command. */
+/** Returns whether `command` still applies to `device`, a later snapshot that may have received another command. */
 export function isPlanCurrent(command: PlannedCommand, device: DeviceSnapshot, nowMs: number): boolean {
   const hasNewCommand =
     device.pendingCommand !== null && device.pendingCommand.id !== command.device.pendingCommand?.id;

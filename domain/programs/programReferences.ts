@@ -54,7 +54,7 @@ export function findReferenceErrors(references: DeviceReference[], barnId: strin
   return [{ code: 'noTargets', message: 'the target group does not exist or has no fans' }, ...errors];
 }
 
-/** Returns the fans and valves. Throws `programConflict`, naming the other program, if one of them is taken. */
+/** Returns the fans and valves. Throws `programConflict` if one of them has another active program. */
 export function requireUnclaimedDevices(programId: string, references: DeviceReference[]): DeviceSnapshot[] {
   const { fans, valves } = getProgramDevices(references);
   const devices = [...fans, ...valves];

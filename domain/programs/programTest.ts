@@ -22,8 +22,8 @@ function findRuleErrors(program: Program): ProgramError[] {
 
 function findSensorErrors(references: DeviceReference[], readings: TemperatureReading[]): ProgramError[] {
   const reportingIds = new Set(readings.map(({ deviceId }) => deviceId));
-  const silentSensors = getProgramDevices(references).sensors.filter(({ id }) => !reportingIds.has(id));
-  return silentSensors.map(({ id, name }) => ({
+  const sensorsWithoutData = getProgramDevices(references).sensors.filter(({ id }) => !reportingIds.has(id));
+  return sensorsWithoutData.map(({ id, name }) => ({
     code: 'sensorWithoutData',
     message: `sensor "${name}" has no temperature reading in the last 24 h`,
     deviceId: id,

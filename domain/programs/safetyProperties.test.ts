@@ -66,8 +66,8 @@ describe('random rules and hysteresis stages', () => {
   });
 
   function getSpeedPct({ stageThresholdC, ...settings }, inputC) {
-    const memory = { stageThresholdC, ventilationStartedAtMs: null };
-    const input = { fans: [], valves: [], inputC, memory, timezone: 'UTC', nowMs: 0 };
+    const cycleState = { stageThresholdC, ventilationStartedAtMs: null };
+    const input = { fans: [], valves: [], inputC, cycleState, timezone: 'UTC', nowMs: 0 };
     return evaluateProgram(createProgram(settings), input).evaluation.speedPct;
   }
 

@@ -9,10 +9,10 @@ import type { ProgramDefinition, ProgramEvaluation } from '../schemas/program';
 import type { SimulatedCommand } from '../schemas/programTest';
 import { formatTimestamp, MINUTE_MS, SECOND_MS } from '../time';
 import { CONTROL_INTERVAL_MS, evaluateProgram } from './evaluateProgram';
-import { INITIAL_PROGRAM_MEMORY } from './fanSpeed';
+import { INITIAL_CYCLE_STATE } from './fanSpeed';
 import type { PlannedCommand, ProgramDevices } from './programDevices';
 
-// A real device reacts a moment after the cycle, so a valve is still open in the cycle in which its run time ends.
+// A real device has latency, so a valve is still open in the cycle in which its run time ends.
 const DEVICE_LATENCY_MS = SECOND_MS;
 
 export interface SimulationInput extends Pick<ProgramDevices, 'fans' | 'valves'> {
@@ -91,13 +91,13 @@ export function simulateProgram(program: ProgramDefinition, input: SimulationInp
   const cycles: SimulatedCycle[] = [];
   let fans = input.fans.map(resetDevice);
   let valves = input.valves.map(resetDevice);
-  let memory = INITIAL_PROGRAM_MEMORY;
+  let cycleState = INITIAL_CYCLE_STATE;
   for (const [cycleIndex, inputC] of inputsC.entries()) {
     const timeMs = startMs + cycleIndex * CONTROL_INTERVAL_MS;
     valves = valves.map((valve) => closeFinishedValve(valve, timeMs));
     refreshReportTimes([...fans, ...valves], timeMs);
-    const decision = evaluateProgram(program, { fans, valves, inputC, memory, timezone, nowMs: timeMs });
-    memory = decision.memory;
+    const decision = evaluateProgram(program, { fans, valves, inputC, cycleState, timezone, nowMs: timeMs });
+    cycleState = decision.cycleState;
     fans = applyCommands(fans, decision.commands, timeMs);
     valves = applyCommands(valves, decision.commands, timeMs);
     const commands = describeCommands(decision.commands, timeMs);

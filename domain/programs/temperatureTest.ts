@@ -1,6 +1,6 @@
 import type { ProgramDefinition } from '../schemas/program';
 import type { SimulatedCommand, TemperatureOutcome } from '../schemas/programTest';
-import { decideFanSpeed, INITIAL_PROGRAM_MEMORY } from './fanSpeed';
+import { decideFanSpeed, INITIAL_CYCLE_STATE } from './fanSpeed';
 import type { ProgramDevices } from './programDevices';
 import { calculateReleaseTempC, findMetRule } from './rules';
 import { simulateProgram } from './simulation';
@@ -8,7 +8,7 @@ import { simulateProgram } from './simulation';
 function describeOutcome(program: ProgramDefinition, inputC: number, nowMs: number): TemperatureOutcome {
   const { rules, hysteresisC, outsideScheduleRules } = program;
   const rule = findMetRule(rules, inputC);
-  const input = { inputC, isInsideWindow: true, hasStartedFans: false, memory: INITIAL_PROGRAM_MEMORY, nowMs };
+  const input = { inputC, isInsideWindow: true, hasStartedFans: false, cycleState: INITIAL_CYCLE_STATE, nowMs };
   return {
     ...decideFanSpeed(program, input).evaluation,
     releaseBelowC: rule && hysteresisC ? calculateReleaseTempC(rule, hysteresisC) : null,

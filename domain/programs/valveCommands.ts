@@ -43,7 +43,7 @@ function selectNextValve(valves: DeviceSnapshot[], cooldownMin: number, nowMs: n
     .sort((first, second) => getRunDeadlineMs(first) - getRunDeadlineMs(second))[0];
 }
 
-/** Tells whether a program's run may be in progress. A person's run is left alone. */
+/** Returns whether a run with the source `program` may be in progress. */
 export function isOpenedByProgram(valve: DeviceSnapshot, nowMs: number): boolean {
   // `requiresValveStop` covers a valve that is open after its deadline.
   if (getRunDeadlineMs(valve) <= nowMs) return false;

@@ -4,7 +4,7 @@ import { issueCommand } from '../commands/issueCommand';
 import type { DeviceSnapshot, MaintenanceLock } from '../devices/deviceSnapshot';
 import { applyReport } from '../devices/reportedState';
 import { evaluateProgram } from '../programs/evaluateProgram';
-import { INITIAL_PROGRAM_MEMORY } from '../programs/fanSpeed';
+import { INITIAL_CYCLE_STATE } from '../programs/fanSpeed';
 import type { PlannedCommand } from '../programs/programDevices';
 import type { Command } from '../schemas/command';
 import type { Report } from '../schemas/nativeProtocol';
@@ -48,7 +48,7 @@ export function runUnreliableBarn(
   const initialDevices: Record<string, DeviceSnapshot> = {};
   for (const id of FAN_IDS) initialDevices[id] = createDeviceSnapshot({ id });
   for (const id of VALVE_IDS) initialDevices[id] = createDeviceSnapshot({ id, type: 'sprinkler' });
-  let stored = { devices: initialDevices, memory: INITIAL_PROGRAM_MEMORY };
+  let stored = { devices: initialDevices, cycleState: INITIAL_CYCLE_STATE };
   let nowMs = Date.parse('2027-07-05T09:59:00Z');
 
   function findOpenRun(id: string): ValveRun | undefined {
@@ -92,8 +92,15 @@ export function runUnreliableBarn(
     }
     const fans = FAN_IDS.map((id) => stored.devices[id]!);
     const valves = VALVE_IDS.map((id) => stored.devices[id]!);
-    const decision = evaluateProgram(program, { fans, valves, inputC, memory: stored.memory, timezone: 'UTC', nowMs });
-    stored.memory = decision.memory;
+    const decision = evaluateProgram(program, {
+      fans,
+      valves,
+      inputC,
+      cycleState: stored.cycleState,
+      timezone: 'UTC',
+      nowMs,
+    });
+    stored.cycleState = decision.cycleState;
     commands.push(...decision.commands);
     for (const command of decision.commands) sendCommand(command, network);
   }

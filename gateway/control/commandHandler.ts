@@ -15,7 +15,7 @@ export function createCommandHandler(context: DeviceContext): CommandHandler {
   const { hardwareId, unitId, device, bus, link, manualStops, clock, logger } = context;
   let latestCommand: CommandMessage | null = null;
 
-  /** The retry covers one frame lost to noise. It waits for the other devices' commands, and yields to a newer one. */
+  /** The retry covers one frame lost to noise. It waits for the other devices' commands, and a newer one cancels it. */
   async function runWithRetry<Result>(
     command: CommandMessage,
     priority: Priority,
@@ -35,7 +35,7 @@ export function createCommandHandler(context: DeviceContext): CommandHandler {
     if (device.type === 'sensor') throw new Error('A sensor does not accept commands');
     const value = resolveOutputValue(device.type, command);
     latestCommand = command;
-    // Stored before the write: a stop binds the fallback even when the fan is silent now.
+    // Stored before the write: a stop disables the fallback even if the fan does not respond now.
     if (device.type === 'fan') {
       manualStops.setStopped(hardwareId, isManuallyStopped(manualStops.isStopped(hardwareId), command.source, value));
     }

@@ -36,7 +36,7 @@ export function createDrive(profile: DriveProfile, clock: Clock): Fan {
     const isRunning = await readRunning(reader, profile);
     const fault = await readFault(reader, profile);
     const unmetRequirement = await findUnmetRequirement(reader, profile);
-    // The setpoint says nothing about a drive that does not obey the bus.
+    // A drive that is not in remote control ignores the setpoint register.
     if (unmetRequirement !== null) return { on: isRunning, fault: fault ?? unmetRequirement };
     const [setpointValue = 0] = await unit.readRegisters('holding', setpoint.address, 1);
     const speedPct = isRunning === false ? 0 : Math.min(Math.round((setpointValue * 100) / setpoint.fullScale), 100);
@@ -45,7 +45,7 @@ export function createDrive(profile: DriveProfile, clock: Clock): Fan {
 
   async function startDrive(unit: ModbusUnit, speedPct: number): Promise<void> {
     const reader = createRegisterReader(unit);
-    // A drive in local control would keep the run word, and start when somebody switches it back.
+    // A drive in local control would keep the run word, and start on its return to remote control.
     const unmetRequirement = await findUnmetRequirement(reader, profile);
     if (unmetRequirement !== null) throw new Error(unmetRequirement);
     await unit.writeRegister(setpoint.address, Math.round((speedPct * setpoint.fullScale) / 100));

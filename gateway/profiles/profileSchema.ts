@@ -31,7 +31,7 @@ const driveProfileSchema = z.strictObject({
     .optional(),
   /** Non-zero while the drive runs. */
   running: registerSchema.optional(),
-  /** Conditions under which the drive obeys the bus. */
+  /** Conditions under which the drive accepts Modbus commands. */
   requirements: z.array(registerSchema.extend({ expected: wordSchema, message: z.string().min(1) })).default([]),
   /** Non-zero on a fault. `bitNames` is keyed by bit index. */
   fault: registerSchema.extend({ bitNames: z.record(z.string().regex(/^\d+$/), z.string()).default({}) }).optional(),

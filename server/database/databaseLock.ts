@@ -21,7 +21,7 @@ async function connectWithLock(databaseUrl: string): Promise<pg.Client> {
   client.on('error', () => {}); // The next check fails and reports the loss.
   try {
     await client.connect();
-    // PostgreSQL frees the lock of a server that vanished without closing its connection.
+    // PostgreSQL frees the lock of a server that became unreachable without closing its connection.
     await client.query("SET idle_session_timeout = '20s'");
     const result = await client.query('SELECT 1 WHERE pg_try_advisory_lock($1)', [ADVISORY_LOCK_KEY]);
     if (result.rowCount === 0) throw new Error('another Fanstead server is running on it');

@@ -5,10 +5,6 @@ const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 const SOCKET_ERROR_CODE_PATTERN = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN)/;
 const DRIVER_MESSAGE_PATTERN = /Connection terminated|timeout exceeded when trying to connect|not queryable/;
 
-export function isConstraintViolation(error: unknown, constraintName: string): boolean {
-  return error instanceof pg.DatabaseError && error.constraint === constraintName;
-}
-
 export function isForeignKeyViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === '23503';
 }

@@ -9,7 +9,7 @@ const MAX_KEEPALIVE_S = 600;
 const CONNACK_SERVER_UNAVAILABLE = 3;
 const CONNACK_BAD_CREDENTIAL = 4;
 
-/** Rewrites a CONNECT packet so that the client can affect no other credential and leaves nothing behind. */
+/** Rewrites a CONNECT packet so that the client can affect no other credential and has no persistent session. */
 export function isolateSession(packet: ConnectPacket): void {
   packet.clientId = `${packet.username}/${packet.clientId || randomUUID()}`;
   packet.clean = true;

@@ -16,7 +16,7 @@ import type { ApiClient } from './apiClient';
 type Row<Name extends keyof Tables> = Selectable<Tables[Name]>;
 type Overrides<Name extends keyof Tables> = Partial<Insertable<Tables[Name]>>;
 
-/** A server in this process, or in another one, whose device cache is then out of reach. */
+/** A server in this process, or in another one, whose device cache is then inaccessible. */
 export interface FixtureServer {
   database: Database;
   clock: Clock;

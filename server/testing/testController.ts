@@ -13,7 +13,7 @@ export interface TestController {
   readonly client: MqttClient;
   /** Resolves when the report is stored and its effect on commands is committed. */
   sendReport(device: { hardwareId: string }, report: Report): Promise<void>;
-  /** Returns and forgets every command that the server has sent so far. */
+  /** Returns and removes every command that the server has sent so far. */
   takeCommands(): Promise<ReceivedCommand[]>;
   /** Takes the commands and reports the state that each one requests. */
   acknowledgeCommands(): Promise<ReceivedCommand[]>;

@@ -11,7 +11,7 @@ export const PROGRAMS_SQL = `
     version integer NOT NULL,
     last_test_passed_at timestamptz,
     evaluation json,
-    memory json,
+    cycle_state json,
     UNIQUE (company_id, id),
     FOREIGN KEY (company_id, barn_id) REFERENCES barns (company_id, id) ON DELETE CASCADE,
     FOREIGN KEY (company_id, target_group_id) REFERENCES fan_groups (company_id, id)

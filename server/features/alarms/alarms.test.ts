@@ -157,7 +157,7 @@ describe('fault alarm', () => {
 });
 
 describe('delays', () => {
-  it('raises offline after 5 min of silence, across a restart', async () => {
+  it('raises offline after 5 min without a report, across a restart', async () => {
     await farm.addDevice({}, { on: true });
     await restartServer(MINUTE_MS);
 

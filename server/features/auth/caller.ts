@@ -6,7 +6,7 @@ import type { ServerDependencies } from '../../context';
 import { verifyAccessToken } from './accessTokens';
 import { findSessionUser } from './callerRepository';
 
-/** The signed-in user behind a request or a socket. */
+/** The signed-in user of a request or a socket. */
 export interface Caller {
   id: string;
   displayName: string;

@@ -45,8 +45,8 @@ async function decidePrograms(
       const { sensors, fans, valves } = resolveDevices(program);
       const inputC = calculateProgramInput(sensors, nowMs);
       if (inputC === null && gracePeriod.isActive()) return [];
-      const { memory, timezone } = program;
-      return { program, ...evaluateProgram(program, { fans, valves, inputC, memory, timezone, nowMs }) };
+      const { cycleState, timezone } = program;
+      return { program, ...evaluateProgram(program, { fans, valves, inputC, cycleState, timezone, nowMs }) };
     } catch (error) {
       reportFailure(error, { programId: program.id });
       return [];
@@ -61,12 +61,12 @@ async function commitDecisions(
 ): Promise<DecidedProgram[]> {
   const savedIds = await saveDecisions(
     database,
-    decisions.map(({ program: { id, version }, evaluation, memory }) => ({ id, version, evaluation, memory })),
+    decisions.map(({ program: { id, version }, evaluation, cycleState }) => ({ id, version, evaluation, cycleState })),
   );
   const savedDecisions = decisions.filter(({ program }) => savedIds.has(program.id));
   for (const { program, evaluation } of savedDecisions) {
     if (isDeepStrictEqual(evaluation, program.evaluation)) continue;
-    const { memory, timezone, ...record } = program;
+    const { cycleState, timezone, ...record } = program;
     realtime.publishEvent(program.companyId, 'programState', { ...record, evaluation });
   }
   return savedDecisions;

@@ -248,9 +248,9 @@ describe('save, test and activate', () => {
 
   it('changes nothing when the test fails', async () => {
     const program = await farm.addActiveProgram();
-    const silentSensor = await farm.addDevice({ type: 'sensor' });
+    const sensorWithoutData = await farm.addDevice({ type: 'sensor' });
 
-    const { body } = await editProgram(program, { sensorIds: [silentSensor.id], activate: true });
+    const { body } = await editProgram(program, { sensorIds: [sensorWithoutData.id], activate: true });
 
     expect(body.code).toBe('programTestFailed');
     expect(await getProgram(program)).toEqual(program);

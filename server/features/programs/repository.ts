@@ -1,7 +1,7 @@
 import { requireRecord } from '@fanstead/domain/errors';
 import { sortByName } from '@fanstead/domain/names';
-import { INITIAL_PROGRAM_MEMORY } from '@fanstead/domain/programs/fanSpeed';
-import type { ProgramMemory, SpeedDecision } from '@fanstead/domain/programs/fanSpeed';
+import { INITIAL_CYCLE_STATE } from '@fanstead/domain/programs/fanSpeed';
+import type { CycleState, SpeedDecision } from '@fanstead/domain/programs/fanSpeed';
 import type { Program } from '@fanstead/domain/schemas/program';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
@@ -9,10 +9,10 @@ import type { ProgramRow } from './tables';
 
 export interface ActiveProgram extends Program {
   timezone: string;
-  memory: ProgramMemory;
+  cycleState: CycleState;
 }
 
-function convertRow({ settings, memory, ...columns }: ProgramRow): Program {
+function convertRow({ settings, cycleState, ...columns }: ProgramRow): Program {
   return { ...settings, ...columns };
 }
 
@@ -49,15 +49,25 @@ export async function findActivePrograms(
   return rows.map(({ timezone, ...row }) => ({
     ...convertRow(row),
     timezone,
-    memory: row.memory ?? INITIAL_PROGRAM_MEMORY,
+    cycleState: row.cycleState ?? INITIAL_CYCLE_STATE,
   }));
 }
 
-/** Inserts or replaces a program. What its control remembered is discarded. */
+/** Inserts or replaces a program. Its `cycleState` is reset. */
 export async function saveProgram(transaction: Database, program: Program): Promise<void> {
   const { id, companyId, barnId, targetGroupId, name, state, version, lastTestPassedAt, evaluation, ...settings } =
     program;
-  const columns = { barnId, targetGroupId, name, state, version, lastTestPassedAt, evaluation, settings, memory: null };
+  const columns = {
+    barnId,
+    targetGroupId,
+    name,
+    state,
+    version,
+    lastTestPassedAt,
+    evaluation,
+    settings,
+    cycleState: null,
+  };
   await transaction
     .insertInto('programs')
     .values({ id, companyId, ...columns })
@@ -103,9 +113,9 @@ export async function saveDecisions(
   decisions: (Pick<Program, 'id' | 'version'> & SpeedDecision)[],
 ): Promise<Set<string>> {
   const { rows } = await sql<{ id: string }>`
-    UPDATE programs SET evaluation = decision.evaluation, memory = decision.memory
+    UPDATE programs SET evaluation = decision.evaluation, cycle_state = "cycleState"
     FROM json_to_recordset(${JSON.stringify(decisions)})
-      AS decision (id uuid, version integer, evaluation json, memory json)
+      AS decision (id uuid, version integer, evaluation json, "cycleState" json)
     WHERE programs.id = decision.id AND programs.version = decision.version AND state = 'active'
     RETURNING programs.id
   `.execute(database);

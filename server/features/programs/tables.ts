@@ -1,11 +1,11 @@
-import type { ProgramMemory } from '@fanstead/domain/programs/fanSpeed';
+import type { CycleState } from '@fanstead/domain/programs/fanSpeed';
 import type { Program, ProgramDefinition } from '@fanstead/domain/schemas/program';
 
 type ProgramSettings = Omit<ProgramDefinition, 'name' | 'targetGroupId'>;
 
 export interface ProgramRow extends Omit<Program, keyof ProgramSettings> {
   settings: ProgramSettings;
-  memory: ProgramMemory | null;
+  cycleState: CycleState | null;
 }
 
 export interface ProgramTables {

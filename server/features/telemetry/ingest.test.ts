@@ -77,7 +77,7 @@ describe('live reports', () => {
 });
 
 describe('history', () => {
-  it('stores a report with ts once and leaves the live state alone', async () => {
+  it('stores a report with ts once and does not change the live state', async () => {
     const sensor = await farm.addDevice({ type: 'sensor' });
     const report = { tempC: 18, ts: formatRelativeTime(-20 * DAY_MS) };
 

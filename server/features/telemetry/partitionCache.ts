@@ -5,7 +5,7 @@ interface PartitionCache {
   ensurePartitions(timesMs: number[]): Promise<void>;
 }
 
-/** Remembers the days that have a partition, so that only the first reading of a day costs a query. */
+/** Caches the days that have a partition, so that only the first reading of a day costs a query. */
 export function createPartitionCache(database: Database): PartitionCache {
   const knownDayStartsMs = new Set<number>();
   return {

@@ -36,7 +36,7 @@ export async function dropReadingPartitionsBefore(database: Database, timeMs: nu
   const expiredNames = (await findPartitionNames(database)).filter((name) => name < formatPartitionName(timeMs));
   if (expiredNames.length === 0) return;
   await database.transaction().execute(async (transaction) => {
-    // A DROP that waits for a reader blocks ingest behind it, so it gives up and the next run retries.
+    // A DROP that waits for a reader also blocks ingest, so it times out and the next run retries.
     await sql`SET LOCAL lock_timeout = '1s'`.execute(transaction);
     await sql`DROP TABLE ${sql.join(expiredNames.map((name) => sql.id(name)))}`.execute(transaction);
   });

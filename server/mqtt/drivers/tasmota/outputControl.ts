@@ -27,8 +27,8 @@ export interface OutputControl {
 }
 
 /**
- * Valves use `PulseTime`, not `TimedPower`: after a firmware restart Tasmota restores an open relay whatever
- * `PowerOnState` says, and starts the stored `PulseTime` again, but forgets a `TimedPower`.
+ * Valves use `PulseTime`, not `TimedPower`: after a firmware restart Tasmota restores an open relay regardless of
+ * `PowerOnState`, and starts the stored `PulseTime` again, but discards a `TimedPower`.
  */
 export function createOutputControl(
   clock: Clock,

@@ -43,7 +43,7 @@ export function createSwitchReport({ on, level }: Output): Report {
   return level === null ? { on } : { on, speedPct: on ? level.valuePct : 0 };
 }
 
-/** Only the state of all outputs tells a relay from a dimmer. A relay has no type: the admin chooses it. */
+/** Only the state of all outputs distinguishes a relay from a dimmer. A relay has no type: the admin chooses it. */
 export function createDiscoveryReport(output: Output): Report {
   const identity: Report = output.level === null ? { speedControl: false } : { type: 'fan', speedControl: true };
   return { ...identity, ...createSwitchReport(output) };

@@ -15,7 +15,7 @@ export function createTestDriver(protocol: Protocol) {
   return {
     driver,
     clock,
-    /** Returns and forgets the messages that the driver has published. */
+    /** Returns and removes the messages that the driver has published. */
     takeMessages: () => messages.splice(0),
     /** Returns the decoded reports by hardware id. */
     decodeJson(topic: string, fields: object) {
