@@ -136,7 +136,7 @@ describe('fan detail', () => {
     await server.clock.advance(1);
 
     // One is the toast, the other the row of the latest commands.
-    await waitFor(() => expect(screen.getAllByText('Device did not respond')).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByText('Device did not respond').length).toBe(2));
     expect(screen.getByRole('switch', { name: 'Fan', busy: false })).not.toBeChecked();
   });
 });
