@@ -21,22 +21,28 @@ const PLAIN_MODULE_DIRECTORIES = [
   '(react-native-gifted-charts|gifted-charts-core|immer|react-redux)/dist',
 ];
 
+// Reading a global is slow in Jest's sandbox, so each module receives these as parameters.
+const FREQUENT_GLOBALS = ['Array', 'Error', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'];
+
 function createProject(platform, testMatch) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
+  // As in Metro. Without an engine, Babel applies many more transforms.
+  const caller = { ...babelOptions.caller, engine: 'hermes' };
   return {
     ...preset,
     rootDir: path.join(__dirname, '..'),
     roots: ['<rootDir>/mobile', '<rootDir>/dev/acceptance'],
     testMatch,
     testEnvironment: '<rootDir>/dev/acceptance/support/environment.mjs',
+    sandboxInjectedGlobals: FREQUENT_GLOBALS,
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/acceptance/support/configureJest.ts'],
     transform: {
       [`/node_modules/(${PLAIN_MODULE_DIRECTORIES.join('|')})/.+\\.js$`]:
         '<rootDir>/dev/acceptance/support/esbuildTransformer.js',
       ...preset.transform,
-      [SOURCE_FILE_PATTERN]: [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }],
+      [SOURCE_FILE_PATTERN]: [transformer, { caller, presets: ['babel-preset-expo'] }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     moduleNameMapper: {
@@ -49,6 +55,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  // With an empty cache each worker transforms the whole app, so further workers gain little.
+  maxWorkers: 2,
   testTimeout: 90_000,
   projects: [createProject('ios', ['**/*.test.{ts,tsx}']), createProject('android', ['**/acceptance/checks.test.tsx'])],
 };

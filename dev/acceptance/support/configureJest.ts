@@ -9,6 +9,11 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
+// React captures a stack trace for each element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
+// React reads the time for each component. The preset's mock function would record every call.
+performance.now = Date.now;
+
 // A warning from React, React Navigation or Redux fails the test that caused it.
 const warnings: string[] = [];
 
