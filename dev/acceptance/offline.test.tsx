@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@fanstead/domain/time';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openTab, pressButton, pressText } from './support/actions';
+import { fillField, openTab, pressButton, pressText } from './support/actions';
 import { startSignedIn, type Phone } from './support/phone';
 import { createFarm, server } from './support/server';
 
@@ -73,7 +73,7 @@ test('a refetch that takes longer than 10 s offers a retry', async () => {
 
   await expireRequestTimeouts(async () => {
     phone.network.requests.length = 0;
-    phone.platform.events.emit('foreground');
+    phone.platform.events.emit('foreground', true);
     await waitFor(() => expect(phone.network.requests).toContain('GET /devices'));
   });
   await screen.findByText('The data could not be updated.');
@@ -81,4 +81,34 @@ test('a refetch that takes longer than 10 s offers a retry', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Fan 2')).toBeOnTheScreen();
+});
+
+test('a return from the background shows the age of the data until the socket has reconnected', async () => {
+  await openTab('Devices');
+  await screen.findByText('700 RPM');
+  phone.platform.events.emit('foreground', false);
+  await server.clock.jump(10 * MINUTE_MS);
+  await farm.controller.sendReport(fan, { rpm: 715 });
+
+  expect(await screen.findByText('Last updated 10 min ago. Controls are disabled.')).toBeOnTheScreen();
+  expect(screen.getByText('700 RPM')).toBeOnTheScreen();
+  phone.platform.events.emit('foreground', true);
+
+  expect(await screen.findByText('715 RPM')).toBeOnTheScreen();
+});
+
+test('a save that fails after the user has left the form shows a toast', async () => {
+  await openTab('Barns');
+  await pressButton('Add barn');
+  await fillField('Name', 'North 1');
+  const releaseResponses = phone.network.holdResponses('POST /barns');
+  phone.network.dropNextResponse('POST /barns');
+  await pressButton('Save');
+  await waitFor(() => expect(phone.network.requests).toContain('POST /barns'));
+  await pressButton('Back');
+  await waitFor(() => expect(screen.queryByText('Save', { includeHiddenElements: true })).not.toBeOnTheScreen());
+
+  releaseResponses();
+
+  expect(await screen.findByText('Cannot reach the server. Check your connection.')).toBeOnTheScreen();
 });

@@ -1,6 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** `connecting` lasts until the first connection attempt has a result. `online` means that the server answers. */
+/**
+ * `connecting` lasts until the first connection attempt in the foreground has a result.
+ * `online` means that the server answers.
+ */
 export type ConnectionStatus = 'connecting' | 'online' | 'offline';
 
 interface ConnectionState {
@@ -25,6 +28,11 @@ export const connectionSlice = createSlice({
       if (state.status === 'online') state.lastSyncMs = action.payload.lastContactMs;
       state.status = 'offline';
     },
+    connectionSuspended(state, action: PayloadAction<{ lastContactMs: number }>) {
+      if (state.status !== 'online') return;
+      state.status = 'connecting';
+      state.lastSyncMs = action.payload.lastContactMs;
+    },
     lastSyncRestored(state, action: PayloadAction<number>) {
       state.lastSyncMs = action.payload;
     },
@@ -34,4 +42,5 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const { connectionOpened, connectionLost, lastSyncRestored, barnSubscriptionChanged } = connectionSlice.actions;
+export const { connectionOpened, connectionLost, connectionSuspended, lastSyncRestored, barnSubscriptionChanged } =
+  connectionSlice.actions;

@@ -30,9 +30,10 @@ function setRtl(isRtl: boolean): void {
   I18nManager.forceRTL(isRtl);
 }
 
-function subscribeToForeground(listener: () => void): Unsubscribe {
+function subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') listener();
+    // An `inactive` iOS app is still visible, for example behind a permission prompt.
+    if (appState !== 'inactive') listener(appState === 'active');
   });
   return () => subscription.remove();
 }

@@ -35,8 +35,8 @@ export interface PlatformServices {
   reloadApp: () => Promise<void>;
   /** `isConnected` is true on any network, with or without internet access. */
   subscribeToNetwork: (listener: (isConnected: boolean) => void) => Unsubscribe;
-  /** Calls `listener` each time the app returns from the background. */
-  subscribeToForeground: (listener: () => void) => Unsubscribe;
+  /** Calls `listener` each time the app enters or leaves the foreground. */
+  subscribeToForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
   /** Calls `listener` with the link that launched the app, if any, and with each later link. */
   subscribeToLinks: (listener: (url: string) => void) => Unsubscribe;
   playHaptic: (kind: HapticKind) => void;

@@ -16,8 +16,8 @@ export type ServerSocket = Socket<
 interface SocketConnection {
   socket: ServerSocket;
   /** Connects without waiting for the back-off delay, unless the socket is connected. */
-  connectNow: () => void;
-  /** Disconnects and stays disconnected until `connectNow` is called. */
+  connectSocket: () => void;
+  /** Disconnects and stays disconnected until `connectSocket` is called. */
   closeSocket: () => void;
 }
 
@@ -45,7 +45,7 @@ export function openSocket(services: AppServices, companyId: string, onOffline: 
     },
   });
 
-  function connectNow(): void {
+  function connectSocket(): void {
     isClosed = false;
     clearTimeout(retryTimer);
     if (!socket.connected) socket.disconnect().connect();
@@ -70,10 +70,10 @@ export function openSocket(services: AppServices, companyId: string, onOffline: 
     const isResolved = await resolveRefusal(refusal).catch(() => false);
     if (isClosed || socket.connected) return;
     // The routine renewal of an expired token is not shown as an outage.
-    if (isResolved && refusalCount === 1) return connectNow();
+    if (isResolved && refusalCount === 1) return connectSocket();
     onOffline();
     clearTimeout(retryTimer);
-    retryTimer = setTimeout(connectNow, REFUSAL_RETRY_DELAY_MS);
+    retryTimer = setTimeout(connectSocket, REFUSAL_RETRY_DELAY_MS);
   }
 
   socket.on('connect', () => {
@@ -89,5 +89,5 @@ export function openSocket(services: AppServices, companyId: string, onOffline: 
     else if (!isClosed) onOffline();
   });
 
-  return { socket, connectNow, closeSocket };
+  return { socket, connectSocket, closeSocket };
 }
