@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 import ar from './i18n/translations/ar.json';
 import de from './i18n/translations/de.json';
 import en from './i18n/translations/en.json';
@@ -6,6 +7,8 @@ import ru from './i18n/translations/ru.json';
 import tr from './i18n/translations/tr.json';
 
 const APPLICATION_ID = 'app.fanstead.mobile';
+/** The caches of a consultant's companies would fill Android's default of 6 MB, after which every write fails. */
+const ASYNC_STORAGE_SIZE_MB = 100;
 
 function createIosPrompts({ permissionPrompts }: Pick<typeof en, 'permissionPrompts'>): Record<string, string> {
   return {
@@ -62,4 +65,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withGradleProperties(config, (gradleConfig) => {
+  gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradleConfig.modResults,
+    'AsyncStorage_db_size_in_MB',
+    String(ASYNC_STORAGE_SIZE_MB),
+  );
+  return gradleConfig;
+});
