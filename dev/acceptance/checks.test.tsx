@@ -32,8 +32,7 @@ describe('a user in two companies', () => {
   /** Opens the devices of North Farm, so that they are in the cache. */
   async function startInNorthFarm() {
     const [northFarm, southFarm] = [await createNamedFarm('North'), await createNamedFarm('South')];
-    const membership = { companyId: southFarm.companyId, userId: northFarm.admin.id, role: 'viewer' } as const;
-    await server.database.insertInto('memberships').values(membership).execute();
+    await southFarm.addMembership(northFarm.admin, 'viewer');
     const phone = await startSignedIn(northFarm.admin);
     await pressText('North Farm');
     await openTab('Devices');
@@ -135,7 +134,7 @@ describe('fan detail', () => {
     expect(screen.getByRole('switch', { name: 'Fan', busy: true })).toBeChecked();
     await server.clock.advance(1);
 
-    // One is the toast, the other the row of the latest commands.
+    // The toast and the row of the latest commands. A failing toHaveLength would format the elements on each poll.
     await waitFor(() => expect(screen.getAllByText('Device did not respond').length).toBe(2));
     expect(screen.getByRole('switch', { name: 'Fan', busy: false })).not.toBeChecked();
   });

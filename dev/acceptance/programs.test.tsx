@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { fillField, openTab, pressButton, pressText } from './support/actions';
 import { startSignedIn } from './support/phone';
 import { backend, createFarm, server } from './support/server';
@@ -61,6 +62,17 @@ describe('editing an active program', () => {
     await pressText('Cooling');
     await pressButton('Edit program');
     await fillField('Name', 'Edited');
+  });
+
+  test("Android's back button opens the previous step", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton('Next');
+    await screen.findByLabelText('Rule 1: temperature');
+    await waitFor(() => expect(addListener).toHaveBeenCalled());
+
+    addListener.mock.lastCall![1]();
+
+    expect(await screen.findByDisplayValue('Edited')).toBeOnTheScreen();
   });
 
   test('the primary action keeps it active', async () => {
