@@ -2,6 +2,7 @@ import type { Barn } from '@fanstead/domain/schemas/barn';
 import type { Device } from '@fanstead/domain/schemas/device';
 import type { DeviceRequest } from '@fanstead/domain/schemas/deviceSetup';
 import type { ProgramRequest } from '@fanstead/domain/schemas/program';
+import { createImageForm } from '@fanstead/server/testing/testPlans';
 import sharp from 'sharp';
 import { DEMO_HYSTERESIS_C } from './demoModel';
 import type { DemoDevice, DemoProgram } from './demoTypes';
@@ -14,9 +15,7 @@ export function renderPlanImage(planSvg: string): Promise<Buffer> {
 }
 
 export async function createPlanForm(planSvg: string): Promise<FormData> {
-  const form = new FormData();
-  form.append('image', new Blob([new Uint8Array(await renderPlanImage(planSvg))], { type: 'image/png' }), 'plan.png');
-  return form;
+  return createImageForm(await renderPlanImage(planSvg));
 }
 
 export function findDeviceIds(demoDevices: DemoDevice[], devices: StoredDevice[]): string[] {
@@ -27,7 +26,7 @@ export function findDeviceIds(demoDevices: DemoDevice[], devices: StoredDevice[]
 export function createDeviceRequest(
   { name, model, position, floorIndex = 0 }: DemoDevice,
   barn: Pick<Barn, 'id' | 'floors'>,
-): DeviceRequest {
+): DeviceRequest & { speedControl: boolean } {
   const fan = model.type === 'fan' ? model : null;
   return {
     barnId: barn.id,

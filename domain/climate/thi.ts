@@ -33,7 +33,11 @@ export function getThiBands(species: Species): readonly ThiBand[] {
 }
 
 export function getThiLevel(species: Species, thi: number): ThiLevel {
-  return getThiBands(species).findLast((band) => thi >= band.minThi)?.level ?? 'none';
+  return (
+    getThiBands(species)
+      .filter((band) => thi >= band.minThi)
+      .at(-1)?.level ?? 'none'
+  );
 }
 
 export function getDefaultThiThreshold(species: Species): number {
