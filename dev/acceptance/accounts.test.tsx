@@ -177,8 +177,7 @@ describe('Profile', () => {
 
   test("opens the company picker with each company's role and active alarm count", async () => {
     const otherFarm = await createFarm({ name: 'Lake Farm' });
-    const membership = { companyId: otherFarm.companyId, userId: farm.admin.id, role: 'viewer' } as const;
-    await server.database.insertInto('memberships').values(membership).execute();
+    await otherFarm.addMembership(farm.admin, 'viewer');
     await startSignedIn(farm.admin);
     await pressText('River Farm');
     await pressButton('Profile');

@@ -48,7 +48,7 @@ test('an alarm that is acknowledged and then clears moves to the history', async
   expect(await screen.findByText('No alarm is active.')).toBeOnTheScreen();
 });
 
-test('"Acknowledge all" leaves out an alarm that is raised while it asks', async () => {
+test('"Acknowledge all" excludes an alarm that is raised during its confirmation', async () => {
   const farm = await createFarm();
   await Promise.all([farm.addDevice({}, FAULT_REPORT), farm.addDevice({}, FAULT_REPORT)]);
   await server.clock.jump(10_000);

@@ -64,7 +64,7 @@ describe('sign-in screen', () => {
     expect(plainStorage).not.toContain(refreshToken);
   });
 
-  test('restarts once for Arabic, even if the phone forgets the layout direction', async () => {
+  test('restarts once for Arabic, even if the phone resets the layout direction', async () => {
     phone.platform.setRtl = () => undefined;
     await openSignIn();
 
@@ -191,16 +191,13 @@ describe('session services', () => {
   });
 
   test('a response that arrives after a company switch is not delivered', async () => {
-    const { id: companyId } = await backend.createCompany(server);
-    await server.database
-      .insertInto('memberships')
-      .values({ companyId, userId: farm.admin.id, role: 'viewer' })
-      .execute();
+    const otherFarm = await createFarm();
+    await otherFarm.addMembership(farm.admin, 'viewer');
     await signIn();
     await services.session.selectCompany(farm.companyId);
 
     const request = createApiClient(services).get('/devices');
-    await services.session.selectCompany(companyId);
+    await services.session.selectCompany(otherFarm.companyId);
 
     await expect(request).rejects.toMatchObject({ code: 'canceled' });
   });
@@ -237,7 +234,7 @@ describe('session services', () => {
     expect(services.i18n.language).toBe('de');
   });
 
-  test('a damaged stored session starts the app signed out', async () => {
+  test('a corrupt stored session starts the app signed out', async () => {
     await signIn();
     phone.platform.storage.items.set('session', '{"user":');
 

@@ -2,8 +2,7 @@ import type { Barn, Floor } from '@fanstead/domain/schemas/barn';
 import type { Device } from '@fanstead/domain/schemas/device';
 import type { FanGroup } from '@fanstead/domain/schemas/group';
 import type { Program } from '@fanstead/domain/schemas/program';
-import type { ApiClient } from '@fanstead/server/testing/apiClient';
-import { requestBody } from './demoApi';
+import { requestBody, type ApiClient } from '@fanstead/server/testing/apiClient';
 import { createDeviceRequest, createPlanForm, createProgramRequest, findDeviceIds } from './demoRequests';
 import type { DemoBarn } from './demoTypes';
 

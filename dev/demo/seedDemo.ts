@@ -1,5 +1,6 @@
 import type { Device } from '@fanstead/domain/schemas/device';
 import { formatTimestamp, HOUR_MS } from '@fanstead/domain/time';
+import { requestBody } from '@fanstead/server/testing/apiClient';
 import { systemClock, type Clock } from '@fanstead/server/time/clock';
 import { startDevServer, type DevEnvironment, type DevServer } from '../launcher/devServer';
 import { createServiceStack, type ServiceStack } from '../launcher/runCommand';
@@ -7,7 +8,7 @@ import { waitUntil } from '../launcher/waitUntil';
 import type { BarnModel } from '../simulator/barnModel';
 import { hasFailure } from '../simulator/deviceModel';
 import { startSimulatedController } from '../simulator/simulatedController';
-import { createCompanyApi, requestBody, signInAs } from './demoApi';
+import { createCompanyApi, signInAs } from './demoApi';
 import { DEMO_COMPANIES } from './demoCompanies';
 import { getControllerCredentials } from './demoControllers';
 import { createLiveModel } from './demoModel';

@@ -6,6 +6,7 @@ import {
   sendRouteRequest,
 } from '@fanstead/server/testing/routeAccess/requestTemplates';
 import { ROUTE_EXPECTATIONS } from '@fanstead/server/testing/routeAccess/routeExpectations';
+import { createImageForm } from '@fanstead/server/testing/testPlans';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { anyText, anyValue } from './testing/arbitraries';
@@ -102,8 +103,7 @@ it('refuses arbitrary bytes as a plan image', async () => {
       fc.constantFrom('', '\x89PNG\r\n\x1a\n', '\xff\xd8\xff'),
       fc.uint8Array(),
       async (signature, bytes) => {
-        const formData = new FormData();
-        formData.append('image', new Blob([Buffer.from(signature, 'latin1'), bytes]), 'plan.png');
+        const formData = createImageForm(Buffer.concat([Buffer.from(signature, 'latin1'), bytes]));
 
         const response = await members.admin.api.post(`/floors/${records.floor.id}/plan`, formData);
 

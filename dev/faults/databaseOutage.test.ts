@@ -102,7 +102,7 @@ describe('after an outage of 10 min', () => {
     expect(await farm.controller.takeCommands()).toMatchObject([{ action: 'setSpeed', value: 100 }]);
   });
 
-  it('expires the command whose timeout fell into the outage', async () => {
+  it('expires the command whose timeout was due during the outage', async () => {
     await server.clock.advance(10_000);
 
     expect((await farm.admin.api.get(`/commands/${command.id}`)).body.status).toBe('timeout');

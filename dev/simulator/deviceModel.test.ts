@@ -17,7 +17,7 @@ describe('fan', () => {
     [4_000, 500],
     [5_000, 600],
     [300_000, 600],
-  ])('turns after %i ms at %i RPM with a setpoint of 60', (elapsedMs, rpm) => {
+  ])('after %i ms reaches %i RPM with a setpoint of 60', (elapsedMs, rpm) => {
     expect(advanceDevice({ ...fan, speedPct: 60 }, elapsedMs)).toMatchObject({ rpm });
   });
 

@@ -42,3 +42,10 @@ export function createApiClient(
     delete: (path) => sendRequest('DELETE', path),
   };
 }
+
+/** Resolves to the response body. Rejects on an error status. */
+export async function requestBody<T>(api: ApiClient, method: string, path: string, body?: unknown): Promise<T> {
+  const { status, body: responseBody } = await api.request(method, path, body);
+  if (status >= 400) throw new Error(`${method} ${path} answered ${status}: ${responseBody.message}`);
+  return responseBody;
+}

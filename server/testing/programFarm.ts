@@ -1,6 +1,6 @@
 import type { Program, ProgramRequest } from '@fanstead/domain/schemas/program';
 import { MINUTE_MS } from '@fanstead/domain/time';
-import type { ApiResponse } from './apiClient';
+import { requestBody } from './apiClient';
 import type { TestDevice } from './fixtures';
 import type { TestFarm } from './testFarm';
 import type { TestServer } from './testServer';
@@ -16,11 +16,6 @@ interface ProgramFarm extends TestFarm {
   runCycle(tempC?: number): Promise<void>;
 }
 
-function requireSuccess({ status, body }: ApiResponse): Program {
-  if (status >= 300) throw new Error(`expected a 2xx status, received ${status}: ${body.message}`);
-  return body;
-}
-
 /** Adds a stopped fan and a sensor at 27 °C to `farm`. */
 export async function createProgramFarm(server: TestServer, farm: TestFarm): Promise<ProgramFarm> {
   const { api } = farm.admin;
@@ -33,14 +28,13 @@ export async function createProgramFarm(server: TestServer, farm: TestFarm): Pro
 
   async function addProgram(fields: Partial<ProgramRequest> = {}): Promise<Program> {
     const targetFanIds = fields.targetGroupId ? [] : [fan.id];
-    return requireSuccess(
-      await api.post('/programs', { name: 'Cooling', targetFanIds, sensorIds: [sensor.id], rules, ...fields }),
-    );
+    const request = { name: 'Cooling', targetFanIds, sensorIds: [sensor.id], rules, ...fields };
+    return requestBody(api, 'POST', '/programs', request);
   }
 
   async function addTestedProgram(fields?: Partial<ProgramRequest>): Promise<Program> {
     const program = await addProgram(fields);
-    requireSuccess(await api.post(`/programs/${program.id}/test`, { tempC: 27 }));
+    await requestBody(api, 'POST', `/programs/${program.id}/test`, { tempC: 27 });
     return program;
   }
 
@@ -52,7 +46,7 @@ export async function createProgramFarm(server: TestServer, farm: TestFarm): Pro
     addTestedProgram,
     async addActiveProgram(fields) {
       const { id } = await addTestedProgram(fields);
-      return requireSuccess(await api.post(`/programs/${id}/activate`));
+      return requestBody(api, 'POST', `/programs/${id}/activate`);
     },
     async runCycle(tempC) {
       if (tempC !== undefined) await farm.controller.sendReport(sensor, { tempC });

@@ -7,9 +7,13 @@ export function createBlankImage(width: number, height: number): Sharp {
   return sharp({ create: { width, height, channels: 3, background: 'white' } });
 }
 
-/** Uploads `file` as the plan of the farm's floor. */
-export function uploadPlan({ admin, barn }: TestFarm, file: Buffer, fieldName = 'image'): Promise<ApiResponse> {
+export function createImageForm(file: Buffer, fieldName = 'image'): FormData {
   const formData = new FormData();
   formData.append(fieldName, new Blob([new Uint8Array(file)]), 'plan.png');
-  return admin.api.post(`/floors/${barn.floorId}/plan`, formData);
+  return formData;
+}
+
+/** Uploads `file` as the plan of the farm's floor. */
+export function uploadPlan({ admin, barn }: TestFarm, file: Buffer, fieldName?: string): Promise<ApiResponse> {
+  return admin.api.post(`/floors/${barn.floorId}/plan`, createImageForm(file, fieldName));
 }

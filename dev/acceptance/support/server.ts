@@ -23,10 +23,18 @@ afterAll(() => server?.close());
 
 interface Farm extends TestFarm {
   addMember(role: Role, user?: Parameters<typeof Backend.createMember>[3]): Promise<TestMember>;
+  /** Gives a user of another company a role in this one. */
+  addMembership(user: { id: string }, role: Role): Promise<unknown>;
 }
 
 /** Creates a company with an admin, the barn "Main barn" and a connected controller. */
 export async function createFarm(company?: { name?: string; timezone?: string }): Promise<Farm> {
   const farm = await backend.createTestFarm(server, company);
-  return { ...farm, addMember: (role, user) => backend.createMember(server, farm.companyId, role, user) };
+  const { companyId } = farm;
+  return {
+    ...farm,
+    addMember: (role, user) => backend.createMember(server, companyId, role, user),
+    addMembership: ({ id: userId }, role) =>
+      server.database.insertInto('memberships').values({ companyId, userId, role }).execute(),
+  };
 }

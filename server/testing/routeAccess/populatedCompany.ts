@@ -1,6 +1,8 @@
 import { formatTimestamp } from '@fanstead/domain/time';
+import { requestBody } from '../apiClient';
 import { createBarn, createCompany, createCredential, createDevice, createMember } from '../fixtures';
 import type { TestMember } from '../fixtures';
+import { createImageForm } from '../testPlans';
 import type { TestServer } from '../testServer';
 
 const WHITE_8_BY_8_PNG = Buffer.from(
@@ -9,15 +11,11 @@ const WHITE_8_BY_8_PNG = Buffer.from(
 );
 
 export function createPlanUpload(): FormData {
-  const formData = new FormData();
-  formData.append('image', new Blob([WHITE_8_BY_8_PNG], { type: 'image/png' }), 'plan.png');
-  return formData;
+  return createImageForm(WHITE_8_BY_8_PNG);
 }
 
-async function postRecord(admin: TestMember, path: string, body: unknown): Promise<{ id: string }> {
-  const response = await admin.api.post(path, body);
-  if (response.status >= 400) throw new Error(`POST ${path} failed: ${response.body.message}`);
-  return response.body;
+function postRecord(admin: TestMember, path: string, body: unknown): Promise<{ id: string }> {
+  return requestBody(admin.api, 'POST', path, body);
 }
 
 /** Creates a company with a member of each role and a record of each kind. */
