@@ -70,8 +70,11 @@ describe('heatStress', () => {
     expect(result.action).toBe('keep');
   });
 
-  it('clears when the barn no longer has a humidity sensor', () => {
-    expect(decideAlarm('heatStress', [{ tempC: 30 }], { isActive: true, elapsedMs: 1_800_000 }).action).toBe('clear');
+  it.each([
+    ['keep', 26.7],
+    ['clear', 26.6],
+  ])('returns %s for an active alarm at %d °C without a humidity', (action, tempC) => {
+    expect(decideAlarm('heatStress', [{ tempC }], { isActive: true, elapsedMs: 1_800_000 }).action).toBe(action);
   });
 });
 

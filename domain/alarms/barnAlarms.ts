@@ -1,5 +1,5 @@
 import { calculateBarnClimate, calculateSensorAverage } from '../climate/barnClimate';
-import { getDefaultThiThreshold } from '../climate/thi';
+import { calculateThi, getDefaultThiThreshold } from '../climate/thi';
 import { getDeviceStatus } from '../devices/deviceStatus';
 import type { Barn } from '../schemas/barn';
 import type { Device } from '../schemas/device';
@@ -26,12 +26,14 @@ interface BarnAlarmState {
 type DelayedDecision = { decision: AlarmDecision; delayMs: number } | null;
 
 function assessHeatStress(barn: BarnThresholds, sensors: readonly Sensor[], nowMs: number): DelayedDecision {
-  const { thi } = calculateBarnClimate(barn.species, sensors, nowMs);
+  const { tempC, thi } = calculateBarnClimate(barn.species, sensors, nowMs);
+  const thiThreshold = barn.thiThreshold ?? getDefaultThiThreshold(barn.species);
   if (thi === null) {
     const hasFailedSensor = sensors.some(({ type, state }) => getDeviceStatus(type, state, nowMs) !== 'running');
-    if (hasFailedSensor) return null;
+    // Without a humidity, heat stress has ended only if even saturated air would be below the threshold.
+    const mayBeBreached = tempC !== null && calculateThi(barn.species, tempC, 100) >= thiThreshold;
+    if (hasFailedSensor || mayBeBreached) return null;
   }
-  const thiThreshold = barn.thiThreshold ?? getDefaultThiThreshold(barn.species);
   const isBreached = thi !== null && thi >= thiThreshold - TOLERANCE;
   return { decision: isBreached ? { action: 'raise', values: { thi, thiThreshold } } : CLEAR, delayMs: 30 * MINUTE_MS };
 }
