@@ -87,7 +87,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ru
   }
 
   try {
-    await migrateDatabase(context.database);
+    await migrateDatabase(context);
     await expireAllPendingCommands(context);
     const mqttPort = await startMqtt(context, shutdownSteps);
     // Port 0 selects a free port, and the controller settings must show the bound one.

@@ -12,7 +12,7 @@ export async function runAction<Options>(action: Action<Options>, options: Optio
   const { database } = dependencies;
   const context = { ...dependencies, mailOutbox: createMailOutbox(dependencies) };
   try {
-    await migrateDatabase(database).catch((error: NodeJS.ErrnoException) => {
+    await migrateDatabase(dependencies).catch((error: NodeJS.ErrnoException) => {
       throw new Error(`Cannot use the database at DATABASE_URL: ${error.message || error.code}`, { cause: error });
     });
     const lines = await database.transaction().execute((transaction) => action(context, transaction, options));

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
@@ -24,13 +25,20 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return types;
 }
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
+/** pg's `query_timeout` would return the dead connection to the pool, so the socket itself times out. */
+function createSocket(responseTimeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(responseTimeoutMs, () => socket.destroy());
+}
+
+/** With a `responseTimeoutMs`, a query fails when its connection stays silent for that long. */
+export function createDatabase(databaseUrl: string, logger: Logger, responseTimeoutMs = 0): Database {
   const pool = new pg.Pool({
     Client: PreparingClient,
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    stream: () => createSocket(responseTimeoutMs),
     types: createTypeParsers(),
   });
   // An `error` event without a listener ends the process. The pool repeats the errors of its idle clients.

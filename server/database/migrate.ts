@@ -1,6 +1,7 @@
 import { Migrator, sql } from 'kysely';
 import type { Migration } from 'kysely';
-import type { Database } from './connection';
+import type { ServerDependencies } from '../context';
+import { createDatabase } from './connection';
 import { ACCOUNTS_SQL } from './migrations/0001-accounts';
 import { BARNS_AND_DEVICES_SQL } from './migrations/0002-barnsAndDevices';
 import { TELEMETRY_SQL } from './migrations/0003-telemetry';
@@ -31,8 +32,11 @@ const MIGRATIONS: Record<string, Migration> = {
 };
 
 /** Applies the missing migrations in one transaction. Throws for a database that a later release has migrated. */
-export async function migrateDatabase(database: Database): Promise<void> {
+export async function migrateDatabase({ config, logger }: ServerDependencies): Promise<void> {
+  // A pool without a response timeout, because a migration of a large table can take any time.
+  const database = createDatabase(config.DATABASE_URL, logger);
   const migrator = new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
+  await database.destroy();
   if (error) throw error;
 }
