@@ -23,7 +23,7 @@ export interface DateFormatter {
 const TIME_PATTERN = 'HH:mm';
 
 export function createDateFormatter(language: Language, timezone: string): DateFormatter {
-  const datePattern = language === 'de' ? 'D. MMM' : 'D MMM';
+  const datePattern = language === 'de' ? 'D.\u00A0MMM' : 'D\u00A0MMM';
 
   function localizeTime(time: Time): moment.Moment {
     return moment(time).tz(timezone).locale(language);

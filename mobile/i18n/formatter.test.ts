@@ -80,7 +80,7 @@ describe('times', () => {
   });
 
   test('a date of an earlier year includes the year', () => {
-    expect(createContext('de').formatter.formatDateTime('2025-05-04T22:30:00Z')).toBe('5. Mai 2025, 00:30');
+    expect(createContext('de').formatter.formatDateTime('2025-05-04T22:30:00Z')).toBe('5.\u00A0Mai 2025, 00:30');
   });
 });
 
@@ -120,5 +120,15 @@ describe('translateError', () => {
     const error = new ApiError('rateLimited', 'Too many requests', { retryAfterS: 61 });
 
     expect(translateError(i18n.t, error)).toBe('Too many attempts. Try again in 2 minutes.');
+  });
+});
+
+describe('formatDetails', () => {
+  test('skips absent details', () => {
+    expect(createContext('en').formatter.formatDetails(['Cattle', undefined, '12 fans'])).toBe('Cattle · 12 fans');
+  });
+
+  test('separates with a comma in Arabic, where a middle dot resembles the digit zero', () => {
+    expect(createContext('ar').formatter.formatDetails(['أبقار', '١٢ مروحة'])).toBe('أبقار، ١٢ مروحة');
   });
 });

@@ -28,6 +28,8 @@ export interface Formatter extends DateFormatter {
   formatDuration: (durationMs: number) => string;
   formatAge: (ageMs: number) => string;
   formatList: (items: string[]) => string;
+  /** Joins the facts of a subtitle, such as "Cattle · 12 fans". Absent ones are skipped. */
+  formatDetails: (details: (string | null | undefined)[]) => string;
 }
 
 interface FormatterSettings {
@@ -89,5 +91,7 @@ export function createFormatter({ t, language, tempUnit, timezone }: FormatterSe
     formatDuration,
     formatAge,
     formatList: (items) => items.join(language === 'ar' ? '، ' : ', '),
+    // A middle dot looks like the Arabic-Indic zero, so it would turn 12 fans into 120.
+    formatDetails: (details) => details.filter(Boolean).join(language === 'ar' ? '، ' : ' · '),
   };
 }

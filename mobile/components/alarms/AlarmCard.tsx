@@ -16,7 +16,8 @@ import { ALARM_ICONS, formatAlarmDetail, formatAlarmLocation } from './alarmAppe
 function AlarmSummary({ alarm }: { alarm: Alarm }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const detail = formatAlarmDetail(alarm, t, useFormatter());
+  const formatter = useFormatter();
+  const detail = formatAlarmDetail(alarm, t, formatter);
   const { kind, deviceId, programId, barnId } = alarm;
   const isActive = alarm.clearedAt === null;
 
@@ -39,7 +40,7 @@ function AlarmSummary({ alarm }: { alarm: Alarm }): ReactElement {
             {t(`alarms.kinds.${kind}`)}
           </AppText>
           <AppText variant="small" color="muted">
-            {formatAlarmLocation(alarm)}
+            {formatAlarmLocation(alarm, formatter)}
           </AppText>
         </View>
         <Icon name="chevron-forward" size={20} color="muted" />

@@ -13,8 +13,8 @@ export const ALARM_ICONS: Record<AlarmKind, IconName> = {
   offline: 'cloud-offline',
 };
 
-export function formatAlarmLocation({ deviceId, programId, params }: Alarm): string {
-  return (deviceId ?? programId) ? `${params.subjectName} · ${params.barnName}` : params.barnName;
+export function formatAlarmLocation({ deviceId, programId, params }: Alarm, { formatDetails }: Formatter): string {
+  return (deviceId ?? programId) ? formatDetails([params.subjectName, params.barnName]) : params.barnName;
 }
 
 /** Returns the measured cause of an alarm. The kinds without one get advice while they are active. */

@@ -16,7 +16,7 @@ import { useBarnDevices } from './useBarnDevices';
 
 export function BarnCard({ barn }: { barn: Barn }): ReactElement {
   const { t } = useTranslation();
-  const { formatTemperature } = useFormatter();
+  const { formatDetails, formatTemperature } = useFormatter();
   const navigation = useNavigation();
   const devices = useBarnDevices(barn.id);
   const { tempC, thi, isStale } = useBarnClimate(barn);
@@ -33,7 +33,7 @@ export function BarnCard({ barn }: { barn: Barn }): ReactElement {
         <View className="flex-1">
           <AppText variant="strong">{barn.name}</AppText>
           <AppText variant="small" color="muted">
-            {`${t(`species.${barn.species}`)} · ${t('barns.fanCount', { count: barn.fanCount })}`}
+            {formatDetails([t(`species.${barn.species}`), t('barns.fanCount', { count: barn.fanCount })])}
           </AppText>
           {isNarrowWindow && temperature}
         </View>

@@ -54,7 +54,7 @@ function SettingRow({ setting }: { setting: VendorSetting }): ReactElement {
       {setting.kind === 'choice' ? (
         <AppText variant="strong">{setting.value}</AppText>
       ) : (
-        <Badge label={t('devices.on')} tone="success" icon="checkbox" />
+        <Badge label={t('controllers.enabled')} tone="success" icon="checkbox" />
       )}
     </View>
   );

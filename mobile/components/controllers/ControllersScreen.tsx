@@ -12,19 +12,21 @@ import { Screen } from '@/components/common/Screen';
 import { STATUS_APPEARANCES } from '@/components/devices/deviceAppearance';
 import { ControllerIllustration } from '@/components/illustrations/ControllerIllustration';
 import { useDevices } from '@/hooks/useDevices';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useCanManage } from '@/hooks/usePermission';
 import type { ScreenProps } from '@/navigation/types';
 import { useControllers } from './useControllers';
 
 function ControllerCard({ controller: { id, name, protocol, connected } }: { controller: Controller }): ReactElement {
   const { t } = useTranslation();
+  const { formatDetails } = useFormatter();
   const navigation = useNavigation();
   const count = useDevices().data?.filter(({ controllerId }) => controllerId === id).length ?? 0;
   return (
     <ListCard
       picture={<ControllerIllustration size={56} />}
       title={name}
-      subtitle={`${t(`controllers.protocols.${protocol}.name`)} · ${t('deviceSetup.deviceCount', { count })}`}
+      subtitle={formatDetails([t(`controllers.protocols.${protocol}.name`), t('deviceSetup.deviceCount', { count })])}
       badge={
         connected ? (
           <Badge label={t('controllers.connected')} {...STATUS_APPEARANCES.running} />

@@ -8,10 +8,12 @@ import { Badge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { useActiveAlarms } from '@/hooks/useAlarms';
+import { useFormatter } from '@/hooks/useFormatter';
 
 /** Names the most urgent active alarm of a barn or of the farm. Renders nothing without one. */
 export function AlarmBanner({ barnId }: { barnId: string | undefined }): ReactElement | null {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const navigation = useNavigation();
   const [alarm, ...otherAlarms] = useActiveAlarms({ barnId }).data ?? [];
   if (!alarm) return null;
@@ -27,7 +29,7 @@ export function AlarmBanner({ barnId }: { barnId: string | undefined }): ReactEl
           {t(`alarms.kinds.${alarm.kind}`)}
         </AppText>
         <AppText variant="small" color="inverse">
-          {formatAlarmLocation(alarm)}
+          {formatAlarmLocation(alarm, formatter)}
         </AppText>
       </View>
       {otherAlarms.length > 0 ? (

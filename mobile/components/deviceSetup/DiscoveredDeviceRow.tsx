@@ -46,13 +46,14 @@ interface DiscoveredDeviceRowProps {
 export const DiscoveredDeviceRow = memo(function DiscoveredDeviceRow(props: DiscoveredDeviceRowProps): ReactElement {
   const { device, controllerName, isSelected, onSelect } = props;
   const { t } = useTranslation();
+  const { formatDetails } = useFormatter();
   const valueTexts = useValueTexts(device);
   const typeText = device.type === null ? t('deviceSetup.relay') : t(`deviceTypes.${device.type}`);
   return (
     <OptionRow
       role="checkbox"
       label={device.hardwareId}
-      description={[[typeText, ...valueTexts].join(' · '), controllerName].filter(Boolean).join('\n')}
+      description={[formatDetails([typeText, ...valueTexts]), controllerName].filter(Boolean).join('\n')}
       checked={isSelected}
       onPress={() => onSelect([device], !isSelected)}
     />

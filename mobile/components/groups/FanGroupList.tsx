@@ -12,11 +12,13 @@ import { FanGroupIllustration } from '@/components/illustrations/FanGroupIllustr
 import { useBarn } from '@/hooks/useBarn';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useFanGroups } from '@/hooks/useFanGroups';
+import { useFormatter } from '@/hooks/useFormatter';
 import { usePermission } from '@/hooks/usePermission';
 import { useGroupFans } from './useGroupFans';
 
 function FanGroupCard({ group }: { group: FanGroup }): ReactElement {
   const { t } = useTranslation();
+  const { formatDetails } = useFormatter();
   const navigation = useNavigation();
   const barn = useBarn(group.barnId);
   const fans = useGroupFans(group);
@@ -24,7 +26,7 @@ function FanGroupCard({ group }: { group: FanGroup }): ReactElement {
     <ListCard
       picture={<FanGroupIllustration size={56} />}
       title={group.name}
-      subtitle={[barn?.name, t('barns.fanCount', { count: group.fanIds.length })].filter(Boolean).join(' · ')}
+      subtitle={formatDetails([barn?.name, t('barns.fanCount', { count: group.fanIds.length })])}
       badge={<StatusCountBadges devices={fans} />}
       onPress={() => navigation.navigate('FanGroupDetail', { groupId: group.id })}
     />

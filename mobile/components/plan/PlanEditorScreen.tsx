@@ -96,7 +96,7 @@ export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactEle
     <Screen
       live
       title={t('plan.edit')}
-      subtitle={barn && floor && `${barn.name} · ${formatFloorLabel(t, floor)}`}
+      subtitle={barn && floor && (barn.floors.length > 1 ? formatFloorLabel(t, floor) : barn.name)}
       headerAction={
         <Button compact label={t('common.save')} loading={isSaving} disabled={!canManage} onPress={saveAndClose} />
       }

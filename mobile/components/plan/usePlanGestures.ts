@@ -39,8 +39,11 @@ export function usePlanGestures(options: PlanGestureOptions, markers: MarkerPosi
   const { scale, offset, getProjection, setSettledScale } = viewport;
   const touchedMarker = useSharedValue<TouchedMarker | null>(null);
 
+  // Gesture test ids are global, and the barn's plan stays mounted below the editor.
+  const testIdPrefix = drag ? 'editor' : 'plan';
+
   const pinch = Gesture.Pinch()
-    .withTestId('plan-pinch')
+    .withTestId(`${testIdPrefix}-pinch`)
     .onChange(({ scaleChange, focalX, focalY }) => {
       const projection = zoomProjection(getProjection(), scaleChange, { x: focalX, y: focalY });
       scale.set(projection.scale);
@@ -49,7 +52,7 @@ export function usePlanGestures(options: PlanGestureOptions, markers: MarkerPosi
     .onEnd(() => scheduleOnRN(setSettledScale, scale.get()));
 
   const pan = Gesture.Pan()
-    .withTestId('plan-pan')
+    .withTestId(`${testIdPrefix}-pan`)
     .enabled(isPanEnabled)
     .averageTouches(true)
     .onBegin(({ x, y }) => {
@@ -85,7 +88,7 @@ export function usePlanGestures(options: PlanGestureOptions, markers: MarkerPosi
     .onFinalize(() => touchedMarker.set(null));
 
   const tap = Gesture.Tap()
-    .withTestId('plan-tap')
+    .withTestId(`${testIdPrefix}-tap`)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(({ x, y }) => {
       const marker = findMarkerAt(getProjection(), markers, { x, y });

@@ -5,10 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/common/ListCard';
 import { Switch } from '@/components/common/Switch';
-import { useIsNarrowWindow } from '@/components/common/useIsNarrowWindow';
 import { ProgramIllustration } from '@/components/illustrations/ProgramIllustration';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useBarn } from '@/hooks/useBarn';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useCanControl } from '@/hooks/usePermission';
 import { activateProgram } from '@/services/programsApi';
 import { showToast } from '@/services/toast';
@@ -46,14 +46,14 @@ function ProgramSwitch({ program }: { program: Program }): ReactElement {
 
 export function ProgramRow({ program }: { program: Program }): ReactElement {
   const navigation = useNavigation();
-  const isNarrowWindow = useIsNarrowWindow();
+  const { formatDetails } = useFormatter();
   const barn = useBarn(program.barnId);
   const { targetName } = useProgramDevices(program);
   return (
     <ListCard
-      picture={!isNarrowWindow && <ProgramIllustration size={56} />}
+      picture={<ProgramIllustration size={56} />}
       title={program.name}
-      subtitle={[barn?.name, targetName].filter(Boolean).join(' · ')}
+      subtitle={formatDetails([barn?.name, targetName])}
       badge={<ProgramBadges program={program} />}
       action={<ProgramSwitch program={program} />}
       onPress={() => navigation.navigate('ProgramDetail', { programId: program.id })}

@@ -20,7 +20,7 @@ function SpeedChart({ series }: Pick<HistoryOutcome, 'series'>): ReactElement {
       series={createTemperatureSeries(t('deviceMetrics.temperature'), series, formatter)}
       secondarySeries={{
         label: t('deviceControls.speed'),
-        unit: '%',
+        unit: t('deviceMetrics.percentUnit'),
         fractionDigits: 0,
         startsAtZero: true,
         points: speedPoints,
