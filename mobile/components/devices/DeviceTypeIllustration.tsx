@@ -15,7 +15,7 @@ export function DeviceTypeIllustration({ type, size = 56, running }: DeviceTypeI
     case 'fan':
       return <FanIllustration size={size} rotating={running} />;
     case 'sprinkler':
-      return <SprinklerIllustration size={size} />;
+      return <SprinklerIllustration size={size} spraying={running} />;
     case 'sensor':
       return <SensorIllustration size={size} />;
   }
