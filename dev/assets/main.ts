@@ -1,15 +1,15 @@
 import { createLogoSvg, ROUNDED_LOGO } from '@fanstead/mobile/components/illustrations/logoSvg';
 import path from 'node:path';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../mobile/assets');
 const IMAGE_SIZE_PX = 1024;
 
-async function writeImage(fileName: string, image: sharp.Sharp): Promise<void> {
+async function writeImage(fileName: string, image: Sharp): Promise<void> {
   await image.resize(IMAGE_SIZE_PX).png({ compressionLevel: 9 }).toFile(path.join(OUTPUT_DIRECTORY, fileName));
 }
 
-function renderSvg(svg: string): sharp.Sharp {
+function renderSvg(svg: string): Sharp {
   return sharp(Buffer.from(svg));
 }
 

@@ -3,7 +3,7 @@ import { isExpired } from './freshness';
 
 export const HIGH_TEMP_THRESHOLD_C = 35;
 
-export interface Measurement {
+interface Measurement {
   value: number;
   measuredAtMs: number;
 }

@@ -3,14 +3,7 @@ import { barnUpdateSchema, getThiThresholdRange } from './barn';
 import type { BarnUpdate, Species } from './barn';
 import { idSchema, pageQuerySchema, timestampSchema } from './common';
 
-export const alarmKindSchema = z.enum([
-  'fault',
-  'offline',
-  'highTemp',
-  'programInputUnavailable',
-  'heatStress',
-  'lowTemp',
-]);
+const alarmKindSchema = z.enum(['fault', 'offline', 'highTemp', 'programInputUnavailable', 'heatStress', 'lowTemp']);
 export type AlarmKind = z.infer<typeof alarmKindSchema>;
 
 /** The names and values at the time the alarm was raised. With `kind` they give its text in any language. */

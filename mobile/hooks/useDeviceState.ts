@@ -27,10 +27,6 @@ export function useDeviceState(device: Device): DeviceState | null {
   return useAppSelector((state) => selectDeviceState(state, device));
 }
 
-export function useDeviceStates(devices: Device[]): (DeviceState | null)[] {
-  return useAppSelector((state) => devices.map((device) => selectDeviceState(state, device)), shallowEqual);
-}
-
 export function useDeviceStatus(device: Device): DeviceStatus {
   return useAppSelector((state) => selectDeviceStatus(state, device));
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormatter } from '@/hooks/useFormatter';
 import { StepSlider, type SliderControlProps } from './StepSlider';
 
-export interface SpeedSliderProps extends SliderControlProps {
+interface SpeedSliderProps extends SliderControlProps {
   minimumPct?: number;
 }
 

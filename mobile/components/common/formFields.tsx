@@ -8,7 +8,6 @@ import type { OptionValue } from './option';
 import { PasswordField } from './PasswordField';
 import { PickerField, type PickerFieldProps } from './PickerField';
 import { SegmentedControl, type SegmentedControlProps } from './SegmentedControl';
-import { SpeedSlider, type SpeedSliderProps } from './SpeedSlider';
 import { SwitchRow, type SwitchRowProps } from './SwitchRow';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -87,9 +86,4 @@ export function FormSegmentedControl<T extends OptionValue>({
 export function FormSwitchRow({ name, ...props }: BoundProps<SwitchRowProps>): ReactElement {
   const { value, setValue } = useFieldBinding<boolean>(name);
   return <SwitchRow {...props} value={value} onChange={setValue} />;
-}
-
-export function FormSpeedSlider({ name, ...props }: BoundProps<SpeedSliderProps>): ReactElement {
-  const { value, error, setValue } = useFieldBinding<number>(name);
-  return <SpeedSlider {...props} value={value} error={error} onChange={setValue} />;
 }
