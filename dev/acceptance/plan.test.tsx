@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import * as liveValueModule from '@/components/devices/useLiveValue';
@@ -47,16 +47,17 @@ async function openEditor(member = farm.admin, texts = en) {
 async function fireGesture(testId, events) {
   // Gesture Handler installs the callbacks of the latest render in a later task.
   await new Promise(setImmediate);
-  fireGestureHandler(getByGestureTestId(testId), events);
+  // The gesture's worklets reach React in a microtask.
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
-function tapPlan(point) {
-  return fireGesture('plan-tap', [{ state: State.ACTIVE, ...point }]);
+function tapEditorPlan(point) {
+  return fireGesture('editor-tap', [{ state: State.ACTIVE, ...point }]);
 }
 
 function dragFinger(from, to) {
   const translation = { translationX: to.x - from.x, translationY: to.y - from.y };
-  return fireGesture('plan-pan', [
+  return fireGesture('editor-pan', [
     { state: State.BEGAN, ...from },
     { state: State.ACTIVE, ...from, translationX: 0, translationY: 0 },
     { state: State.ACTIVE, ...to, ...translation },
@@ -65,7 +66,6 @@ function dragFinger(from, to) {
 }
 
 async function saveAndGetPositions(texts = en) {
-  await screen.findByRole('button', { name: texts.plan.undo, disabled: false });
   await pressButton(texts.common.save);
   await screen.findByLabelText(texts.plan.fullScreen);
   return (await farm.admin.api.get('/devices')).body.map(({ posX, posY }) => [posX, posY]);
@@ -99,7 +99,7 @@ describe('plan view', () => {
     await screen.findByLabelText(/, Stopped/);
     await layOutPlan();
 
-    await tapPlan({ x: 120, y: 310 });
+    await fireGesture('plan-tap', [{ state: State.ACTIVE, x: 120, y: 310 }]);
 
     expect(await screen.findByText('Hardware ID: fan-1')).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('plan editor', () => {
     await openEditor(await farm.addMember('admin', { language }), texts);
 
     // The zoom around the top left corner moves the marker to (216, 400), and the pan to (116, 350).
-    await fireGesture('plan-pinch', [{}, { scale: 1 }, { scale: 2, focalX: 16, focalY: 200 }]);
+    await fireGesture('editor-pinch', [{}, { scale: 1 }, { scale: 2, focalX: 16, focalY: 200 }]);
     await dragFinger({ x: 400, y: 250 }, { x: 300, y: 200 });
     await dragFinger({ x: 121, y: 355 }, { x: 321, y: 255 });
 
@@ -151,7 +151,7 @@ describe('plan editor', () => {
     await addPlacedDevice({ name: 'Fan 2', posX: 0.75 });
     await openEditor();
 
-    await fireGesture('plan-pan', [
+    await fireGesture('editor-pan', [
       { x: 116, y: 300 },
       { x: 116, y: 300 },
       { x: 200, y: 300, numberOfPointers: 2 },
@@ -180,9 +180,9 @@ describe('plan editor', () => {
     await pressButton('Row');
     await pressText('3 devices');
 
-    await tapPlan({ x: 116, y: 250 });
+    await tapEditorPlan({ x: 116, y: 250 });
     await screen.findByText('Tap the end of the row: “Fan 10”.');
-    await tapPlan({ x: 316, y: 250 });
+    await tapEditorPlan({ x: 316, y: 250 });
 
     expect(await saveAndGetPositions()).toEqual([
       [0.25, 0.25],
