@@ -29,8 +29,10 @@ function ThiLevelTable({ species }: { species: Species }): ReactElement {
     <Card className="gap-2">
       <AppText variant="small">{t('alarms.settings.thiExplanation')}</AppText>
       {getThiBands(species).map(({ level, minThi }) => (
-        <View key={level} accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <ThiBadge level={level} />
+        <View key={level} accessible className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <ThiBadge level={level} />
+          </View>
           <AppText variant="label">{t('alarms.settings.thiFrom', { thi: formatNumber(minThi, 1) })}</AppText>
         </View>
       ))}

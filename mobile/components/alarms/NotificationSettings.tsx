@@ -21,16 +21,19 @@ export function NotificationSettings(): ReactElement {
   const recipients = useMembers().data?.filter(isAlarmRecipient);
   const { mutate: sendTest, data: testResult, error, isPending } = useApiMutation([], sendTestAlarm);
   return (
-    <View className="gap-3">
-      {recipients && (
-        <IconRow
-          icon="mail-outline"
-          label={t('alarms.settings.recipients')}
-          value={formatList(recipients.map(({ displayName }) => displayName))}
-        />
-      )}
-      <AlarmMailSwitch />
+    <View className="gap-4">
+      <View>
+        {recipients && (
+          <IconRow
+            icon="people-outline"
+            label={t('alarms.settings.recipients')}
+            value={formatList(recipients.map(({ displayName }) => displayName))}
+          />
+        )}
+        <AlarmMailSwitch />
+      </View>
       <Button
+        compact
         variant="outline"
         icon="notifications-outline"
         label={t('alarms.settings.sendTest')}

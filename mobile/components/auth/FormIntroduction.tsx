@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '@/components/common/useIsShortWindow';
 
 const COMPACT_ILLUSTRATION_SIZE = 120;
 

@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { FormPasswordField } from '@/components/common/formFields';
 import { FormScreen } from '@/components/common/FormScreen';
 import { SubmitButton } from '@/components/common/SubmitButton';
+import { useIsShortWindow } from '@/components/common/useIsShortWindow';
 import { FarmIllustration } from '@/components/illustrations/FarmIllustration';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSession } from '@/hooks/useSession';
@@ -16,7 +17,6 @@ import { EmailField } from './accountFields';
 import { FormIntroduction } from './FormIntroduction';
 import { ServerAddressDialog } from './ServerAddressDialog';
 import { SignInHeader } from './SignInHeader';
-import { useIsShortWindow } from './useIsShortWindow';
 import { useNextField } from './useNextField';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface HeaderProps {
   title?: string;
@@ -14,6 +15,7 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, action, onBack, dark }: HeaderProps): ReactElement | null {
   const { t } = useTranslation();
+  const titleVariant = useIsNarrowWindow() ? 'strong' : 'heading';
   if (!title && !action && !onBack) return null;
   const color = dark ? 'inverse' : 'ink';
   return (
@@ -31,7 +33,7 @@ export function Header({ title, subtitle, action, onBack, dark }: HeaderProps): 
       </View>
       <View className="flex-1">
         {!!title && (
-          <AppText role="heading" variant="heading" color={color} centered numberOfLines={2}>
+          <AppText role="heading" variant={titleVariant} color={color} centered numberOfLines={2}>
             {title}
           </AppText>
         )}

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Touchable } from './Touchable';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface ListCardProps {
+  /** Omitted beside an `action` in a narrow window, where the texts need its width. */
   picture: ReactNode;
   title: string;
   subtitle?: string;
@@ -21,10 +23,11 @@ interface ListCardProps {
 
 export function ListCard(props: ListCardProps): ReactElement {
   const { picture, title, subtitle, badge, trailing, action, onPress, children } = props;
+  const isNarrowWindow = useIsNarrowWindow();
   const summaryClassName = `flex-1 flex-row items-center gap-3 py-4 ps-4 ${action ? 'pe-2' : 'pe-4'}`;
   const summary = (
     <>
-      {picture}
+      {!(isNarrowWindow && action) && picture}
       <View className="flex-1">
         <AppText variant="strong">{title}</AppText>
         {!!subtitle && (

@@ -8,6 +8,8 @@ import { Icon, type IconName } from './Icon';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const ACCENT_COLORS = { foreground: 'accentStrong', background: 'accentSoft' } as const;
+const VALUE_VARIANTS = { regular: 'heading', large: 'title' } as const;
+const NARROW_VALUE_VARIANTS = { regular: 'strong', large: 'heading' } as const;
 
 interface MetricCardProps {
   icon: IconName;
@@ -18,12 +20,23 @@ interface MetricCardProps {
   tone?: Tone;
   /** Greys a stale value. */
   muted?: boolean;
+  /** A larger value, for a row of two cards. */
+  large?: boolean;
   onPress?: () => void;
 }
 
 /** Shares the width of a `flex-row gap-3` parent with its siblings. */
-export function MetricCard({ icon, label, value, caption, tone, muted, onPress }: MetricCardProps): ReactElement {
-  const isNarrowWindow = useIsNarrowWindow();
+export function MetricCard({
+  icon,
+  label,
+  value,
+  caption,
+  tone,
+  muted,
+  large,
+  onPress,
+}: MetricCardProps): ReactElement {
+  const valueVariants = useIsNarrowWindow() ? NARROW_VALUE_VARIANTS : VALUE_VARIANTS;
   const freshColors = tone ? TONE_COLORS[tone] : ACCENT_COLORS;
   const { foreground, background } = muted ? TONE_COLORS.neutral : freshColors;
   return (
@@ -40,7 +53,7 @@ export function MetricCard({ icon, label, value, caption, tone, muted, onPress }
         <Icon name={icon} size={20} color={foreground} />
       </View>
       <AppText
-        variant={isNarrowWindow ? 'label' : 'heading'}
+        variant={large ? valueVariants.large : valueVariants.regular}
         color={muted ? 'muted' : 'ink'}
         centered
         adjustsFontSizeToFit

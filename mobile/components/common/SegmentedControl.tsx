@@ -17,7 +17,7 @@ export function SegmentedControl<T extends OptionValue>(props: SegmentedControlP
   const selectedClassName = disabled ? 'bg-muted' : 'bg-primary';
   return (
     <Field {...fieldTexts}>
-      <View role="radiogroup" className="flex-row rounded-control bg-surface">
+      <View role="radiogroup" className="flex-row flex-wrap rounded-control bg-surface">
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -28,10 +28,10 @@ export function SegmentedControl<T extends OptionValue>(props: SegmentedControlP
               aria-checked={isSelected}
               disabled={disabled || option.disabled}
               onPress={() => onChange(option.value)}
-              className="min-h-touch shrink grow p-1"
+              className="min-h-touch max-w-full grow p-1"
             >
               <View
-                className={`grow justify-center rounded-control px-2 py-1 ${isSelected ? selectedClassName : 'bg-surface'}`}
+                className={`grow justify-center rounded-control p-1 ${isSelected ? selectedClassName : 'bg-surface'}`}
               >
                 <AppText variant="label" color={isSelected ? 'inverse' : 'muted'} centered>
                   {option.label}

@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
+import { useIsNarrowWindow } from '@/components/common/useIsNarrowWindow';
 import { useActiveAlarmCount } from '@/hooks/useAlarms';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useActiveMembership, useUser } from '@/hooks/useSession';
@@ -16,6 +17,7 @@ export function DashboardHeader(): ReactElement {
   const { displayName } = useUser();
   const { companyName } = useActiveMembership();
   const isOnline = useIsOnline();
+  const isNarrowWindow = useIsNarrowWindow();
   const alarmCount = useActiveAlarmCount();
   return (
     <View className="min-h-16 flex-row items-center gap-3 px-gutter py-2">
@@ -23,10 +25,12 @@ export function DashboardHeader(): ReactElement {
         <Avatar name={displayName} online={isOnline} />
       </Touchable>
       <View className="flex-1">
-        <AppText variant="small" color="muted" numberOfLines={1}>
-          {t('dashboard.greeting', { name: displayName })}
-        </AppText>
-        <AppText role="heading" variant="heading" numberOfLines={2}>
+        {!isNarrowWindow && (
+          <AppText variant="small" color="muted" numberOfLines={1}>
+            {t('dashboard.greeting', { name: displayName })}
+          </AppText>
+        )}
+        <AppText role="heading" variant={isNarrowWindow ? 'strong' : 'heading'} numberOfLines={2}>
           {companyName}
         </AppText>
       </View>

@@ -29,6 +29,7 @@ export function FigureTiles({ barnId, figures }: FigureTilesProps): ReactElement
     <View className="gap-3">
       <View className="flex-row gap-3">
         <MetricCard
+          large
           icon="thermometer"
           label={t('dashboard.averageTemperature')}
           value={formatter.formatTemperature(figures.averageTempC)}
@@ -36,6 +37,7 @@ export function FigureTiles({ barnId, figures }: FigureTilesProps): ReactElement
           onPress={() => openDevices({ type: 'sensor' })}
         />
         <MetricCard
+          large
           icon="water"
           label={t('dashboard.averageHumidity')}
           value={formatter.formatPercent(figures.averageHumidityPct)}
@@ -45,6 +47,7 @@ export function FigureTiles({ barnId, figures }: FigureTilesProps): ReactElement
       </View>
       <View className="flex-row gap-3">
         <MetricCard
+          large
           icon="fan"
           label={t('barns.fansRunning')}
           value={t('barns.runningRatio', { runningCount: figures.runningFanCount, totalCount: figures.totalFanCount })}
@@ -52,6 +55,7 @@ export function FigureTiles({ barnId, figures }: FigureTilesProps): ReactElement
           onPress={() => openDevices({ type: 'fan' })}
         />
         <MetricCard
+          large
           icon="flash"
           label={t('dashboard.currentPower')}
           value={formatter.formatKilowatts(figures.totalPowerKw)}
@@ -61,6 +65,7 @@ export function FigureTiles({ barnId, figures }: FigureTilesProps): ReactElement
       </View>
       <View className="flex-row gap-3">
         <MetricCard
+          large
           icon="stats-chart"
           label={t('dashboard.energyToday')}
           value={formatter.formatEnergy(energyTodayKwh)}
@@ -68,6 +73,7 @@ export function FigureTiles({ barnId, figures }: FigureTilesProps): ReactElement
           onPress={() => openDevices({ type: 'fan' })}
         />
         <MetricCard
+          large
           icon="notifications"
           label={t('dashboard.activeAlarms')}
           value={formatter.formatNumber(activeAlarmCount)}

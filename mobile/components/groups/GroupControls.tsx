@@ -42,12 +42,12 @@ export function GroupControls({ group, fans, sendingAction, onAction }: GroupCon
 
   return (
     <Card className="gap-4">
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           compact
           icon="power"
           label={t('groups.allOn')}
-          className="flex-1"
+          className="grow"
           disabled={disabled}
           loading={sendingAction === 'on'}
           onPress={() => onAction({ action: 'on' })}
@@ -57,7 +57,7 @@ export function GroupControls({ group, fans, sendingAction, onAction }: GroupCon
           variant="outline"
           icon="stop"
           label={t('groups.allOff')}
-          className="flex-1"
+          className="grow"
           disabled={disabled}
           loading={sendingAction === 'off'}
           onPress={() => setIsConfirmingStop(true)}

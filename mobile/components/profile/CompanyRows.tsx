@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/common/Icon';
 import { IconRow } from '@/components/common/IconRow';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { usePermission } from '@/hooks/usePermission';
@@ -13,21 +12,13 @@ export function CompanyRows(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { companyName } = useActiveMembership();
-  const receivesAlarms = usePermission('control');
   const isAdmin = usePermission('manage');
 
   return (
     <View>
       <SectionLabel label={companyName} />
       <IconRow icon="swap-horizontal-outline" label={t('companies.switch')} onPress={() => navigate('CompanyPicker')} />
-      {receivesAlarms && (
-        <View className="min-h-16 flex-row items-center gap-4 border-b border-divider py-2">
-          <Icon name="mail-outline" />
-          <View className="flex-1">
-            <AlarmMailSwitch />
-          </View>
-        </View>
-      )}
+      <AlarmMailSwitch />
       {isAdmin && (
         <>
           <IconRow icon="people-outline" label={t('members.title')} onPress={() => navigate('Members')} />

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MainFigure } from '@/components/common/MainFigure';
 import { Notice } from '@/components/common/Notice';
+import { useIsShortWindow } from '@/components/common/useIsShortWindow';
 import { useDeviceFreshness, useDeviceState } from '@/hooks/useDeviceState';
 import { useFormatter } from '@/hooks/useFormatter';
 import { DevicePicture } from '../DevicePicture';
 import { DeviceStatusBadges } from '../DeviceStatusBadges';
 import { formatMainValue } from '../deviceTexts';
 import { translateFault } from '../translateFault';
-
-const PICTURE_SIZE = 96;
 
 function ProblemNotice({ device }: { device: Device }): ReactElement | null {
   const { t } = useTranslation();
@@ -32,11 +31,12 @@ export function DeviceSummary({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const state = useDeviceState(device);
+  const pictureSize = useIsShortWindow() ? 56 : 96;
   const isStale = useDeviceFreshness(device) !== 'fresh';
   return (
     <>
       <View className="items-center">
-        <DevicePicture device={device} size={PICTURE_SIZE} />
+        <DevicePicture device={device} size={pictureSize} />
         <MainFigure value={formatMainValue(device, state, t, formatter)} muted={isStale} />
         <View className="flex-row flex-wrap justify-center gap-1.5">
           <DeviceStatusBadges device={device} />
