@@ -8,8 +8,23 @@ let backendImport;
  * sandbox, in which React Native's mocks replace globals such as `fetch`.
  */
 export default class AppEnvironment extends ReactNativeEnvironment {
+  #timers = [];
+
   async setup() {
     await super.setup();
     this.global.importBackend = () => (backendImport ??= tsImport('./backend.mts', import.meta.url));
+    this.global.setTimeout = (...values) => this.#recordTimer(setTimeout(...values));
+    this.global.setInterval = (...values) => this.#recordTimer(setInterval(...values));
+  }
+
+  // The timers of toasts, charts and throttled writes outlive the last test and would delay the worker's exit.
+  async teardown() {
+    this.#timers.forEach(clearTimeout);
+    await super.teardown();
+  }
+
+  #recordTimer(timer) {
+    this.#timers.push(timer);
+    return timer;
   }
 }
