@@ -18,15 +18,17 @@ interface HistoryTarget {
   storedIntervals: Set<string>;
 }
 
-/** Returns the start of each history interval in which a sensor of the controller has a reading. */
+/** Returns the start of each history interval in whose first minute a sensor of the controller has a reading. */
 async function findStoredIntervals(database: Database, controllerId: string): Promise<Set<string>> {
+  const intervalStart = sql<string>`date_bin(${`${HISTORY_INTERVAL_MS} ms`}::interval, readings.ts, 'epoch')`;
   const rows = await database
     .selectFrom('readings')
     .innerJoin('devices', 'devices.id', 'readings.deviceId')
-    .select(sql<string>`date_bin(${`${HISTORY_INTERVAL_MS} ms`}::interval, readings.ts, 'epoch')`.as('intervalStart'))
+    .select(intervalStart.as('intervalStart'))
     .distinct()
     .where('devices.controllerId', '=', controllerId)
     .where('devices.type', '=', 'sensor')
+    .where('readings.ts', '<', sql<string>`${intervalStart} + interval '1 minute'`)
     .execute();
   return new Set(rows.map(({ intervalStart }) => intervalStart));
 }
@@ -52,7 +54,7 @@ async function findHistoryTargets(database: Database): Promise<HistoryTarget[]> 
 export async function fillHistory(context: ServerContext, signal?: AbortSignal): Promise<void> {
   const ingest = createIngest(context);
   const targets = await findHistoryTargets(context.database);
-  const endMs = Math.floor(context.clock.getTimeMs() / HISTORY_INTERVAL_MS) * HISTORY_INTERVAL_MS;
+  const endMs = Math.ceil(context.clock.getTimeMs() / HISTORY_INTERVAL_MS) * HISTORY_INTERVAL_MS;
   for (let dayNumber = 1; dayNumber <= HISTORY_DAY_COUNT && !signal?.aborted; dayNumber += 1) {
     const startMs = endMs - dayNumber * DAY_MS;
     for (const { barn, controller, storedIntervals } of targets) {
