@@ -1,7 +1,6 @@
 import path from 'node:path';
 import type { Page } from 'playwright-core';
 import type { Scene } from './scene';
-import { filterReachable } from './sceneContext';
 import type { ScenePage } from './scenePage';
 
 interface CaptureOptions {
@@ -28,14 +27,12 @@ async function openScene(scenePage: ScenePage, scene: Scene, isOffline: boolean)
 
 /** Scrolls the visible screen or dialog by most of its height. Resolves to false if only its padding is left. */
 function scrollDown(page: Page): Promise<boolean> {
-  return filterReachable(page.locator('[class*="r-overflowY"]')).evaluateAll((elements) => {
-    const scrollView = elements.find(
-      (element) =>
-        element.scrollHeight - element.clientHeight - element.scrollTop > 32 &&
-        element.computedStyleMap().get('overflow-y')?.toString() === 'auto',
-    );
-    if (scrollView) scrollView.scrollTop += scrollView.clientHeight * 0.9;
-    return scrollView !== undefined;
+  return page.evaluate(() => {
+    let scrollView = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
+    while (scrollView && getComputedStyle(scrollView).overflowY !== 'auto') scrollView = scrollView.parentElement;
+    if (!scrollView || scrollView.scrollHeight - scrollView.clientHeight - scrollView.scrollTop <= 32) return false;
+    scrollView.scrollTop += scrollView.clientHeight * 0.9;
+    return true;
   });
 }
 

@@ -11,8 +11,8 @@ const TRANSLATIONS_DIRECTORY = path.join(__dirname, '../../mobile/i18n/translati
 const REACHABLE_XPATH =
   'self::*[not(ancestor::*[@aria-hidden="true"])][ancestor::*[@aria-modal] or not(//*[@aria-modal])]';
 
-export function filterReachable(locator: Locator): Locator {
-  return locator.locator(`xpath=${REACHABLE_XPATH}`).filter({ visible: true });
+function findReachable(locator: Locator): Locator {
+  return locator.locator(`xpath=${REACHABLE_XPATH}`).filter({ visible: true }).first();
 }
 
 async function createTranslator(language: Language): Promise<SceneContext['t']> {
@@ -29,7 +29,6 @@ async function createTranslator(language: Language): Promise<SceneContext['t']> 
 }
 
 export async function createSceneContext(page: Page, language: Language): Promise<SceneContext> {
-  const findReachable = (locator: Locator): Locator => filterReachable(locator).first();
   const findByLabel = (label: string): Locator => page.getByLabel(label, { exact: true });
   return {
     page,

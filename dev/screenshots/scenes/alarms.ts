@@ -8,13 +8,6 @@ async function openSettings({ t, openTab, tapText }: SceneContext): Promise<void
 export const scenes: Scene[] = [
   { name: 'list', open: ({ openTab }) => openTab('alarms') },
   {
-    name: 'history',
-    async open({ t, openTab, scrollToText }) {
-      await openTab('alarms');
-      await scrollToText(t('alarms.sections.resolved'));
-    },
-  },
-  {
     name: 'acknowledgeAll',
     async open({ t, openTab, tapText }) {
       await openTab('alarms');
