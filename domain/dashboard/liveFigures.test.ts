@@ -30,7 +30,7 @@ it('returns null for each figure without data', () => {
   });
 });
 
-it('leaves offline and faulted sensors out of the averages', () => {
+it('excludes offline and faulted sensors from the averages', () => {
   const figures = calculateFigures(
     createDevice('sensor', { tempC: 20, humidityPct: 60 }),
     createDevice('sensor', { tempC: 22, humidityPct: null }),

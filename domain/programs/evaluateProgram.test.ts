@@ -160,7 +160,7 @@ describe('minimum ventilation', () => {
     expect(listSpeeds(WINTER_OPTIONS, new Array(8).fill(5), intervalMs)).toEqual([30, 30, 0, 0, 0, 30, 30, 0]);
   });
 
-  it('gives way to a rule', () => {
+  it('is overridden by a matching rule', () => {
     expect(listSpeeds(WINTER_OPTIONS, [5, 27, 27, 27])).toEqual([30, 50, 50, 50]);
   });
 
@@ -237,7 +237,7 @@ describe('valve commands', () => {
     ['failed its run', { valveCloseAt: getTimestamp(1) }],
     ['is locked', { maintenanceLock: { note: 'Nozzle' } }],
     ['went offline in a run that has ended', { ...ownRun, valveCloseAt: getTimestamp(-4), reportedMinAgo: 5 }],
-  ])('passes over a valve that %s', (_description, state) => {
+  ])('skips a valve that %s', (_description, state) => {
     expect(listValveCommands([createValve('a', state), createValve('b')])).toEqual(['b sprinklerRun 2']);
   });
 });

@@ -43,11 +43,6 @@ async function keepReporting(device, report, durationMs) {
   }
 }
 
-async function restartServer(downtimeMs) {
-  await server.restart(downtimeMs);
-  await farm.controller.reconnect();
-}
-
 async function raiseFaultAlarm(name = 'Fan 1') {
   const fan = await farm.addDevice({ name }, { on: false, fault: 'overload' });
   await runCycle();
@@ -84,7 +79,7 @@ describe('fault alarm', () => {
   it('is raised once, also across a restart', async () => {
     const { alarm } = await raiseFaultAlarm();
 
-    await restartServer();
+    await farm.restartServer();
     await runCycle();
 
     expect(await getAlarms()).toEqual([alarm]);
@@ -159,7 +154,7 @@ describe('fault alarm', () => {
 describe('delays', () => {
   it('raises offline after 5 min without a report, across a restart', async () => {
     await farm.addDevice({}, { on: true });
-    await restartServer(MINUTE_MS);
+    await farm.restartServer(MINUTE_MS);
 
     await server.clock.jump(4 * MINUTE_MS - CYCLE_MS);
     expect(await getActiveKinds()).toEqual([]);
@@ -176,7 +171,7 @@ describe('delays', () => {
     await farm.admin.api.patch(`/barns/${farm.barn.id}`, { lowTempThresholdC: 5 });
     const sensor = await farm.addDevice({ type: 'sensor' }, report);
     await runCycle();
-    await restartServer(MINUTE_MS);
+    await farm.restartServer(MINUTE_MS);
     await farm.controller.sendReport(sensor, report);
 
     await keepReporting(sensor, report, remainingMs - MINUTE_MS - CYCLE_MS);
@@ -192,7 +187,7 @@ describe('delays', () => {
     await keepReporting(sensor, hotReport, 36 * MINUTE_MS);
     await farm.controller.sendReport(sensor, mildReport);
     await runCycle();
-    await restartServer(25 * MINUTE_MS);
+    await farm.restartServer(25 * MINUTE_MS);
     await keepReporting(sensor, mildReport, CYCLE_MS);
 
     await keepReporting(sensor, mildReport, 5 * MINUTE_MS - 2 * CYCLE_MS);
@@ -204,7 +199,7 @@ describe('delays', () => {
   it('raises no alarm for a device that reports within 60 s of a long restart', async () => {
     const fan = await farm.addDevice({}, { on: true });
 
-    await restartServer(HOUR_MS);
+    await farm.restartServer(HOUR_MS);
     await keepReporting(fan, { on: true }, 59_000);
     await runCycle();
 
@@ -231,7 +226,7 @@ describe('delays', () => {
     const { body: program } = await farm.admin.api.post('/programs', request);
     await farm.admin.api.post(`/programs/${program.id}/test`, { tempC: 20 });
     await farm.admin.api.post(`/programs/${program.id}/activate`);
-    await restartServer(HOUR_MS);
+    await farm.restartServer(HOUR_MS);
 
     await keepReporting(fan, { on: false }, MINUTE_MS - CYCLE_MS);
     expect(await getActiveKinds()).toEqual([]);

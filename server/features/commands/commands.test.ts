@@ -22,10 +22,6 @@ async function getCommand({ id }) {
   return (await farm.admin.api.get(`/commands/${id}`)).body;
 }
 
-async function getDevice({ id }) {
-  return (await farm.admin.api.get(`/devices/${id}`)).body;
-}
-
 function getRemainingMs(timestamp) {
   return Date.parse(timestamp) - server.clock.getTimeMs();
 }
@@ -127,8 +123,7 @@ describe('command lifecycle', () => {
     const command = await sendCommand(fan, { action: 'on' });
     await farm.controller.takeCommands();
 
-    await server.restart();
-    await farm.controller.reconnect();
+    await farm.restartServer();
 
     expect((await getCommand(command)).status).toBe('timeout');
     expect(await farm.controller.takeCommands()).toEqual([]);
@@ -161,22 +156,21 @@ describe('command lifecycle', () => {
 describe('manual override', () => {
   it('starts when the device applies a timed-out command after a restart', async () => {
     await sendCommand(fan, { action: 'setSpeed', value: 60 });
-    await server.restart(20_000);
-    await farm.controller.reconnect();
+    await farm.restartServer(20_000);
 
     await farm.controller.sendReport(fan, { on: true, speedPct: 60 });
 
-    expect(getRemainingMs((await getDevice(fan)).overrideUntil)).toBe(1_800_000);
+    expect(getRemainingMs((await farm.getDevice(fan)).overrideUntil)).toBe(1_800_000);
   });
 
   it('ends on request', async () => {
     await sendCommand(fan, { action: 'on' });
     await farm.controller.acknowledgeCommands();
-    expect((await getDevice(fan)).overrideByName).toBe('Test admin');
+    expect((await farm.getDevice(fan)).overrideByName).toBe('Test admin');
 
     await farm.admin.api.delete(`/devices/${fan.id}/override`);
 
-    expect((await getDevice(fan)).overrideUntil).toBeNull();
+    expect((await farm.getDevice(fan)).overrideUntil).toBeNull();
   });
 });
 
@@ -190,14 +184,13 @@ describe('valve deadline', () => {
     await sendCommand(valve, { action: 'on' });
 
     expect(await farm.controller.takeCommands()).toMatchObject([{ action: 'sprinklerRun', value: 60 }]);
-    expect(getRemainingMs((await getDevice(valve)).valveCloseAt)).toBe(3_600_000);
+    expect(getRemainingMs((await farm.getDevice(valve)).valveCloseAt)).toBe(3_600_000);
   });
 
   it('sends off each minute to a valve that stays open, also after a restart', async () => {
     await sendCommand(valve, { action: 'sprinklerRun', value: 1 });
     await farm.controller.acknowledgeCommands();
-    await server.restart();
-    await farm.controller.reconnect();
+    await farm.restartServer();
 
     await server.clock.advance(120_000);
 
@@ -209,11 +202,11 @@ describe('maintenance lock', () => {
   beforeEach(() => farm.admin.api.put(`/devices/${fan.id}/maintenance-lock`, { note: 'Belt change' }));
 
   it('shows the stop as confirmed only after its acknowledgement', async () => {
-    expect((await getDevice(fan)).maintenanceLock).toMatchObject({ note: 'Belt change', stopConfirmed: false });
+    expect((await farm.getDevice(fan)).maintenanceLock).toMatchObject({ note: 'Belt change', stopConfirmed: false });
 
     await farm.controller.acknowledgeCommands();
 
-    expect((await getDevice(fan)).maintenanceLock.stopConfirmed).toBe(true);
+    expect((await farm.getDevice(fan)).maintenanceLock.stopConfirmed).toBe(true);
   });
 
   it('answers 409 to a start', async () => {
@@ -226,7 +219,7 @@ describe('maintenance lock', () => {
     const commands = await sendGroupCommand([fan], 'on');
 
     expect(commands).toMatchObject([{ status: 'failed', failureReason: 'deviceLocked' }]);
-    expect((await getDevice(fan)).pendingCommand).toMatchObject({ action: 'off' });
+    expect((await farm.getDevice(fan)).pendingCommand).toMatchObject({ action: 'off' });
   });
 
   it('stops a locked fan again when it reports on', async () => {
@@ -235,7 +228,7 @@ describe('maintenance lock', () => {
     await farm.controller.sendReport(fan, { on: true });
 
     expect(await farm.controller.takeCommands()).toMatchObject([{ action: 'off', source: 'user' }]);
-    expect((await getDevice(fan)).maintenanceLock.stopConfirmed).toBe(false);
+    expect((await farm.getDevice(fan)).maintenanceLock.stopConfirmed).toBe(false);
   });
 
   it('repeats a timed-out stop, because the controller may not have received it', async () => {
@@ -261,7 +254,7 @@ describe('maintenance lock', () => {
 
     await farm.controller.acknowledgeCommands();
 
-    expect((await getDevice(fan)).overrideUntil).toBeNull();
+    expect((await farm.getDevice(fan)).overrideUntil).toBeNull();
   });
 
   it('stops a fan that applies a timed-out start after it was locked without a connection', async () => {

@@ -32,10 +32,6 @@ async function getFloors() {
   return (await api.get(`/barns/${farm.barn.id}`)).body.floors;
 }
 
-async function getDevice({ id }) {
-  return (await api.get(`/devices/${id}`)).body;
-}
-
 describe('floors', () => {
   it('keeps the order of creation after a rename', async () => {
     await api.post(`/barns/${farm.barn.id}/floors`, { label: 'Attic' });
@@ -51,7 +47,7 @@ describe('floors', () => {
 
     await api.delete(`/floors/${farm.barn.floorId}`);
 
-    expect(await getDevice(device)).toMatchObject({ floorId: null, posX: null, posY: null });
+    expect(await farm.getDevice(device)).toMatchObject({ floorId: null, posX: null, posY: null });
   });
 
   it('keeps the last floor when both floors are deleted concurrently', async () => {
@@ -89,7 +85,7 @@ describe('plans', () => {
 
     await uploadPlan(farm, await createPng(100, 400));
 
-    expect(await getDevice(device)).toMatchObject({ posX: 0.25, posY: 0.75 });
+    expect(await farm.getDevice(device)).toMatchObject({ posX: 0.25, posY: 0.75 });
   });
 
   it.each([
@@ -129,8 +125,8 @@ describe('positions', () => {
       { deviceId: placedFan.id, posX: null, posY: null },
     ]);
 
-    expect(await getDevice(unplacedFan)).toMatchObject({ floorId: farm.barn.floorId, posX: 0, posY: 1 });
-    expect(await getDevice(placedFan)).toMatchObject({ floorId: null, posX: null, posY: null });
+    expect(await farm.getDevice(unplacedFan)).toMatchObject({ floorId: farm.barn.floorId, posX: 0, posY: 1 });
+    expect(await farm.getDevice(placedFan)).toMatchObject({ floorId: null, posX: null, posY: null });
   });
 
   it('saves nothing when one device is in another barn', async () => {
@@ -140,6 +136,6 @@ describe('positions', () => {
     const response = await savePositions([fan, otherFan].map(({ id }) => ({ deviceId: id, posX: 0.5, posY: 0.5 })));
 
     expect(response.body).toMatchObject({ code: 'barnMismatch', params: { name: 'Annex fan' } });
-    expect((await getDevice(fan)).posX).toBeNull();
+    expect((await farm.getDevice(fan)).posX).toBeNull();
   });
 });

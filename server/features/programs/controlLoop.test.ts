@@ -44,11 +44,6 @@ async function runCycles(cycleCount, tempC, fanReport = { speedPct: 50 }) {
   }
 }
 
-async function restartServer(downtimeMin) {
-  await server.restart(downtimeMin * MINUTE_MS);
-  await farm.controller.reconnect();
-}
-
 function switchFanOff() {
   return api.post(`/devices/${farm.fan.id}/commands`, { action: 'off' });
 }
@@ -133,7 +128,7 @@ describe('sensor failures', () => {
     expect(await acknowledgeCommands()).toEqual(['fan setSpeed 70']);
   });
 
-  it('leaves a faulted sensor out of the average', async () => {
+  it('excludes a faulted sensor from the average', async () => {
     const faultedSensor = await farm.addDevice({ type: 'sensor' }, { tempC: 5, fault: 'CRC error' });
 
     const program = await startProgram({ sensorIds: [farm.sensor.id, faultedSensor.id] });
@@ -224,7 +219,7 @@ describe('server restart', () => {
     await switchFanOff();
     await acknowledgeCommands();
 
-    await restartServer(28);
+    await farm.restartServer(28 * MINUTE_MS);
 
     await runCycles(1, 27, { on: false });
     expect(await acknowledgeCommands()).toEqual([]);
@@ -238,7 +233,7 @@ describe('server restart', () => {
       sprinkler: createSprinkler(first, { additionalDeviceIds: [second.id], runMin: 3, cooldownMin: 0 }),
     });
 
-    await restartServer(1.5);
+    await farm.restartServer(1.5 * MINUTE_MS);
 
     await runCycles(1, 27);
     expect(await acknowledgeCommands()).toEqual([]);
@@ -250,14 +245,14 @@ describe('server restart', () => {
   it('keeps the hysteresis stage', async () => {
     await startProgram({ hysteresisC: 1 });
 
-    await restartServer(0);
+    await farm.restartServer();
     await farm.runCycle(24.5);
 
     expect(await acknowledgeCommands()).toEqual([]);
   });
 
   it('gives the sensors 60 s before the fail-safe speed', async () => {
-    await restartServer(10);
+    await farm.restartServer(10 * MINUTE_MS);
     await farm.controller.sendReport(farm.fan, { on: false });
 
     await farm.addActiveProgram();

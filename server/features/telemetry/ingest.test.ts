@@ -19,10 +19,6 @@ function findRows(tableName) {
   return server.database.selectFrom(tableName).selectAll().where('companyId', '=', farm.companyId).execute();
 }
 
-async function getDevice({ id }) {
-  return (await farm.admin.api.get(`/devices/${id}`)).body;
-}
-
 function formatRelativeTime(offsetMs) {
   return formatTimestamp(server.clock.getTimeMs() + offsetMs);
 }
@@ -32,7 +28,7 @@ describe('live reports', () => {
     const sensor = await farm.addDevice({ type: 'sensor' }, { tempC: 21.5, humidityPct: 60 });
 
     expect(await findRows('readings')).toMatchObject([{ tempC: 21.5, humidityPct: 60, ts: formatRelativeTime(0) }]);
-    expect((await getDevice(sensor)).state).toMatchObject({ online: true, tempC: 21.5 });
+    expect((await farm.getDevice(sensor)).state).toMatchObject({ online: true, tempC: 21.5 });
   });
 
   it('stores every report of one device in one batch and keeps the last as its state', async () => {
@@ -41,13 +37,13 @@ describe('live reports', () => {
     await Promise.all([100, 200, 300].map((rpm) => farm.controller.sendReport(fan, { rpm })));
 
     expect(await findRows('readings')).toHaveLength(3);
-    expect((await getDevice(fan)).state.rpm).toBe(300);
+    expect((await farm.getDevice(fan)).state.rpm).toBe(300);
   });
 
   it('stores a fractional RPM and a fault text with U+0000', async () => {
     const fan = await farm.addDevice({}, { rpm: 899.6, fault: 'over\u0000heat\ud800' });
 
-    expect((await getDevice(fan)).state).toMatchObject({ rpm: 900, fault: 'over heat' });
+    expect((await farm.getDevice(fan)).state).toMatchObject({ rpm: 900, fault: 'over heat' });
   });
 
   it('stores the estimates of a fan without measurements', async () => {
@@ -72,7 +68,7 @@ describe('live reports', () => {
 
     await farm.controller.sendReport(fan, { commandId: 'unknown', error: 'no Modbus response' });
 
-    expect((await getDevice(fan)).state.updatedAt).toBe(formatRelativeTime(-1_000));
+    expect((await farm.getDevice(fan)).state.updatedAt).toBe(formatRelativeTime(-1_000));
   });
 });
 
@@ -85,7 +81,7 @@ describe('history', () => {
     await farm.controller.sendReport(sensor, report);
 
     expect(await findRows('readings')).toMatchObject([report]);
-    expect((await getDevice(sensor)).state).toBeNull();
+    expect((await farm.getDevice(sensor)).state).toBeNull();
   });
 
   it.each([
@@ -114,7 +110,10 @@ describe('discovery', () => {
 
     await secondController.sendReport(fan, { on: true });
 
-    expect(await getDevice(fan)).toMatchObject({ controllerId: farm.controller.credential.id, state: { on: false } });
+    expect(await farm.getDevice(fan)).toMatchObject({
+      controllerId: farm.controller.credential.id,
+      state: { on: false },
+    });
     expect(await findRows('discoveredDevices')).toMatchObject([{ controllerId: secondController.credential.id }]);
   });
 
