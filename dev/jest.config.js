@@ -57,6 +57,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // With an empty cache each worker transforms the whole app, so further workers gain little.
   maxWorkers: 2,
+  // With --expose-gc this collects each file's app. A worker with 1 GB of garbage misses Jest's exit timeout.
+  logHeapUsage: true,
   testTimeout: 90_000,
   projects: [createProject('ios', ['**/*.test.{ts,tsx}']), createProject('android', ['**/acceptance/checks.test.tsx'])],
 };
