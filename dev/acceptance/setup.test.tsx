@@ -152,6 +152,17 @@ describe('controllers and devices', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Door fan');
   });
 
+  test('confirms a manually added device', async () => {
+    await openDeviceSetup();
+    await pressButton('Add device manually');
+
+    await fillField('Name', 'Door fan');
+    await fillField('Hardware ID', 'door-fan');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Devices added: 1')).toBeOnTheScreen();
+  });
+
   test('replaces the unit of a device with a discovered one', async () => {
     await farm.addDevice({ name: 'Fan 1' }, { on: false });
     await farm.controller.sendReport({ hardwareId: 'spare' }, { type: 'fan' });

@@ -13,11 +13,11 @@ import { useDevices } from '@/hooks/useDevices';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/types';
 import { createDevices } from '@/services/deviceSetupApi';
-import { showToast } from '@/services/toast';
 import { bulkSettingsSchema, createDeviceRequests, type BulkSettings, type Naming } from './bulkDevices';
 import { FanRatingFields } from './FanRatingFields';
 import { NamePreview } from './NamePreview';
 import { NamingFields } from './NamingFields';
+import { showAddedToast } from './showAddedToast';
 
 export function BulkDeviceFormScreen({ route }: ScreenProps<'BulkDeviceForm'>): ReactElement {
   const { discoveredDevices } = route.params;
@@ -41,11 +41,7 @@ export function BulkDeviceFormScreen({ route }: ScreenProps<'BulkDeviceForm'>): 
   }
 
   function finishSetup(): void {
-    showToast(
-      'success',
-      t('deviceSetup.added', { deviceCount: discoveredDevices.length }),
-      t('deviceSetup.addedDetail'),
-    );
+    showAddedToast(t, discoveredDevices.length);
     closeScreen();
   }
 

@@ -19,6 +19,7 @@ import { createDevice, deleteDevice, updateDevice } from '@/services/deviceSetup
 import type { QueryName } from '@/services/query/queryClient';
 import { DiscoveredUnitPicker } from './DiscoveredUnitPicker';
 import { FanRatingFields } from './FanRatingFields';
+import { showAddedToast } from './showAddedToast';
 
 const AFFECTED_QUERIES: QueryName[] = ['devices', 'discovered-devices', 'barns', 'groups'];
 
@@ -56,9 +57,15 @@ function DeviceForm({ device, barnId }: { device?: Device; barnId?: string }): R
       const { speedControl, ratedPowerW, maxRpm, ...commonValues } = values;
       return values.type === 'fan' ? values : commonValues;
     },
-    onSubmit: (request) => saveMutation.mutateAsync(request, { onSuccess: closeScreen }),
+    onSubmit: (request) => saveMutation.mutateAsync(request, { onSuccess: finishSaving }),
   });
   const isMoved = device !== undefined && form.values.barnId !== device.barnId;
+
+  function finishSaving(): void {
+    // The screen below the form lists only discovered devices, so it does not show the new one.
+    if (!device) showAddedToast(t, 1);
+    closeScreen();
+  }
 
   return (
     <RecordForm
