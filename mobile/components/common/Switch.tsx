@@ -4,6 +4,9 @@ import { colors } from '@/theme/tokens';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
+const TRACK_COLORS = { false: colors.disabled, true: colors.accentStrong };
+const DISABLED_TRACK_COLORS = { false: colors.divider, true: colors.muted };
+
 export interface SwitchProps {
   label: string;
   value: boolean;
@@ -19,6 +22,7 @@ export interface SwitchProps {
  */
 export function Switch(props: SwitchProps & { accessibilityHint?: string; children?: ReactNode }): ReactElement {
   const { label, value, onChange, disabled = false, pending = false, accessibilityHint, children } = props;
+  const trackColors = disabled ? DISABLED_TRACK_COLORS : TRACK_COLORS;
   return (
     <Touchable
       role="switch"
@@ -36,9 +40,9 @@ export function Switch(props: SwitchProps & { accessibilityHint?: string; childr
         <NativeSwitch
           value={value}
           disabled={disabled}
-          trackColor={{ false: colors.disabled, true: disabled ? colors.muted : colors.accentStrong }}
+          trackColor={trackColors}
           thumbColor={colors.page}
-          ios_backgroundColor={colors.disabled}
+          ios_backgroundColor={trackColors.false}
         />
       </View>
     </Touchable>
