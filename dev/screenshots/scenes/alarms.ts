@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@fanstead/domain/time';
 import type { Scene, SceneContext } from '../scene';
 
 async function openSettings({ t, openTab, tapText }: SceneContext): Promise<void> {
@@ -9,9 +10,10 @@ export const scenes: Scene[] = [
   { name: 'list', open: ({ openTab }) => openTab('alarms') },
   {
     name: 'acknowledgeAll',
-    async open({ t, openTab, tapText }) {
+    async open({ page, t, openTab }) {
       await openTab('alarms');
-      await tapText(t('alarms.acknowledgeAll'));
+      // The button needs two alarms, and the server raises no offline alarm in its first minute.
+      await page.getByText(t('alarms.acknowledgeAll')).click({ timeout: 2 * MINUTE_MS });
     },
   },
   { name: 'empty', login: 'empty', open: ({ openTab }) => openTab('alarms') },
