@@ -63,6 +63,7 @@ export function AlarmList({ activeAlarms, filter, onFilterChange }: AlarmListPro
       message={t('alarms.noMatches')}
       action={{
         label: t('devices.filters.clear'),
+        variant: 'link',
         onPress: () => onFilterChange({ kind: undefined, barnId: undefined }),
       }}
     />

@@ -37,7 +37,7 @@ export function AlarmSectionHeader({ status, unacknowledgedIds }: AlarmSection):
             <Button
               variant="link"
               label={t('alarms.acknowledgeAll')}
-              className="-me-4 max-w-[60%]"
+              className="-mx-4 shrink"
               loading={isPending}
               disabled={!canControl}
               onPress={() => setDialog({ isOpen: true, alarmIds: unacknowledgedIds })}

@@ -36,7 +36,7 @@ function BarnDetail({ barn }: { barn: Barn }): ReactElement {
       variant="link"
       icon="add"
       label={t('devices.add')}
-      className="-me-4 shrink"
+      className="-mx-4 shrink"
       disabled={!canManage}
       onPress={() => navigation.navigate('DeviceSetup', { barnId: barn.id })}
     />

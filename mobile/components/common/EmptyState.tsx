@@ -11,7 +11,7 @@ interface EmptyStateProps {
   illustration: ComponentType<IllustrationProps>;
   title?: string;
   message: string;
-  action?: { label: string; onPress: () => void; disabled?: boolean };
+  action?: { label: string; onPress: () => void; disabled?: boolean; variant?: 'link' };
 }
 
 export function EmptyState({ illustration: Illustration, title, message, action }: EmptyStateProps): ReactElement {

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 
 export function SectionLabel({ label, action }: { label: string; action?: ReactNode }): ReactElement {
   return (
-    <View className="mt-2 flex-row items-center justify-between gap-3">
+    <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-3">
       <View className="shrink gap-1.5">
         <AppText role="heading" variant="strong" color="muted">
           {label}

@@ -69,7 +69,7 @@ export function DeviceList({ devices, filter, onFilterChange, onRefresh }: Devic
           <EmptyState
             illustration={NoResultsIllustration}
             message={t('devices.noMatches')}
-            action={{ label: t('devices.filters.clear'), onPress: clearFilters }}
+            action={{ label: t('devices.filters.clear'), variant: 'link', onPress: clearFilters }}
           />
         ) : (
           <EmptyState
