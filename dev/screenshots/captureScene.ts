@@ -1,5 +1,4 @@
 import path from 'node:path';
-import type { Page } from 'playwright-core';
 import type { Scene } from './scene';
 import type { ScenePage } from './scenePage';
 
@@ -26,14 +25,16 @@ async function openScene(scenePage: ScenePage, scene: Scene, isOffline: boolean)
 }
 
 /** Scrolls the visible screen or dialog by most of its height. Resolves to false if only its padding is left. */
-function scrollDown(page: Page): Promise<boolean> {
-  return page.evaluate(() => {
+async function scrollDown({ page, waitUntilIdle }: ScenePage): Promise<boolean> {
+  const hasScrolled = await page.evaluate(() => {
     let scrollView = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
     while (scrollView && getComputedStyle(scrollView).overflowY !== 'auto') scrollView = scrollView.parentElement;
     if (!scrollView || scrollView.scrollHeight - scrollView.clientHeight - scrollView.scrollTop <= 32) return false;
     scrollView.scrollTop += scrollView.clientHeight * 0.9;
     return true;
   });
+  if (hasScrolled) await waitUntilIdle();
+  return hasScrolled;
 }
 
 /** Writes the pictures also when the scene fails, because they show how far the scene got. */
@@ -46,7 +47,7 @@ export async function captureScene(scenePage: ScenePage, scene: Scene, options: 
     const filePath = path.join(options.outputDirectory, `${scene.name}-${language}${suffix}.png`);
     await page.screenshot({ path: filePath, style: '#error-toast { display: none }' });
     filePaths.push(filePath);
-  } while (filePaths.length < options.maxPictureCount && (await scrollDown(page)));
+  } while (filePaths.length < options.maxPictureCount && (await scrollDown(scenePage)));
   const capture = { filePaths, errors: [...errors] };
   errors.clear();
   return capture;
