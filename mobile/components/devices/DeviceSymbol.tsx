@@ -32,14 +32,13 @@ export function StatusSymbol({
   const statusAppearance = STATUS_APPEARANCES[status];
   const cornerAppearance = locked ? LOCK_APPEARANCE : statusAppearance;
   const backgroundColor = colors[TONE_COLORS[statusAppearance.tone].foreground];
+  const icon = <Icon name={TYPE_ICONS[type]} size={Math.round(size * 0.6)} color="inverse" />;
   return (
     <View
       className="items-center justify-center rounded-full border-2 border-page"
       style={[shadows.card, { width: size, height: size, backgroundColor }]}
     >
-      <Rotation active={animated && type === 'fan' && status === 'running'}>
-        <Icon name={TYPE_ICONS[type]} size={Math.round(size * 0.6)} color="inverse" />
-      </Rotation>
+      {animated && type === 'fan' ? <Rotation active={status === 'running'}>{icon}</Rotation> : icon}
       {(locked || status !== 'running') && (
         <View
           className="absolute -end-1.5 -top-1.5 items-center justify-center rounded-full bg-page"

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -50,6 +50,8 @@ export function PlanCanvas({
     [devices, layout.plan, settledScale],
   );
   const activateMarker = useMarkerActivation(onTap);
+  // The markers mount in an interruptible render after the screen, which 200 of them would otherwise delay.
+  const mountedDevices = useDeferredValue(true, false) ? devices : [];
   const hasImageFailed = failedImageUrl === planImageUrl;
 
   return (
@@ -66,7 +68,7 @@ export function PlanCanvas({
                 onError={() => setFailedImageUrl(planImageUrl)}
               />
             )}
-            {devices.map((device, index) => (
+            {mountedDevices.map((device, index) => (
               <PlanMarker
                 key={device.id}
                 device={device}
