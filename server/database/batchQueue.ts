@@ -1,4 +1,4 @@
-const BATCH_WINDOW_MS = 10;
+const BATCH_WINDOW_MS = 20;
 // Small enough that the server decodes the next batch while PostgreSQL writes this one.
 const MAX_BATCH_SIZE = 125;
 const MAX_WAITING_BATCH_COUNT = 400;
@@ -19,14 +19,16 @@ interface BatchQueue<Item, Result> {
 }
 
 /**
- * Runs `executeBatch` on one batch at a time, in order. A batch takes items until it is full, or until its 10 ms
- * window and the previous batch have ended. `completeBatch` runs while the database already works on the next one.
+ * Runs `executeBatch` on one batch at a time, in order. A batch takes items until it is full, or until its window
+ * and the previous batch have ended. The window counts from the previous batch's start, so an idle queue adds
+ * no delay. `completeBatch` runs while the database already works on the next one.
  */
 export function createBatchQueue<Item, Result>(
   executeBatch: (items: Item[]) => Promise<Result>,
   completeBatch?: (result: Result) => void,
 ): BatchQueue<Item, Result> {
   const waitingBatches: Batch<Item, Result>[] = [];
+  let windowEndMs = 0;
   let lastExecution: Promise<unknown> = Promise.resolve();
   let lastCompletion: Promise<unknown> = Promise.resolve();
 
@@ -34,10 +36,11 @@ export function createBatchQueue<Item, Result>(
     const items: Item[] = [];
     let endWindow!: () => void;
     const windowEnd = new Promise<void>((resolve) => (endWindow = resolve));
-    const timer = setTimeout(endWindow, BATCH_WINDOW_MS);
+    const timer = setTimeout(endWindow, Math.max(0, windowEndMs - performance.now()));
     const execution = Promise.all([lastExecution, windowEnd]).then(() => {
       clearTimeout(timer);
       waitingBatches.shift();
+      windowEndMs = performance.now() + BATCH_WINDOW_MS;
       return executeBatch(items);
     });
     const completion = execution.then(async (result) => {
