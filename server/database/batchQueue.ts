@@ -1,7 +1,8 @@
 const BATCH_WINDOW_MS = 20;
-// Small enough that the server decodes the next batch while PostgreSQL writes this one.
-const MAX_BATCH_SIZE = 125;
-const MAX_WAITING_BATCH_COUNT = 400;
+// Ends the window early, so that the server decodes the next batch while PostgreSQL writes this one.
+const FLUSH_SIZE = 125;
+const MAX_BATCH_SIZE = 1_000;
+const MAX_WAITING_BATCH_COUNT = 50;
 
 interface Batch<Item, Result> {
   items: Item[];
@@ -64,7 +65,7 @@ export function createBatchQueue<Item, Result>(
       const newestBatch = waitingBatches.at(-1);
       const batch = newestBatch && newestBatch.items.length < MAX_BATCH_SIZE ? newestBatch : openBatch();
       batch.items.push(...items);
-      if (isUrgent || batch.items.length >= MAX_BATCH_SIZE) batch.endWindow();
+      if (isUrgent || batch.items.length >= FLUSH_SIZE) batch.endWindow();
       return batch.result;
     },
     waitUntilIdle: () => lastCompletion,
